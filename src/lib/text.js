@@ -1,0 +1,13 @@
+import { formatNumber } from './decimal';
+
+/** Formats a count with its noun: `1 row`, `1,200 rows`. */
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Returns the first characters of the first two words, or the first two of a single word. */
+export function getInitials(name) {
+  const words = name.split(/[\s&+()"'-]+/).filter(Boolean);
+  const characters = words.length > 1 ? words.map(word => [...word][0]) : [...(words[0] ?? name)];
+  return characters.slice(0, 2).join('').toUpperCase();
+}
