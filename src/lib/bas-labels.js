@@ -1,0 +1,34 @@
+import basLabels from '../data/bas-labels.json';
+
+/**
+ * Every label, in the order of the ATO's form.
+ *
+ * - `explanation` is one line and `help` is a paragraph.
+ * - `valueType` is 'money', 'percent' or 'reasonCode'.
+ * - `isAlwaysShown` puts the label on the summary even when the period does not use it.
+ * - `isCalculatedByForm` marks a label that the ATO's online form prefills or totals.
+ */
+export const BAS_LABELS = basLabels;
+
+export const BAS_SECTIONS = [
+  { id: 'gst', title: 'GST' },
+  { id: 'wages', title: 'PAYG withholding' },
+  { id: 'instalments', title: 'PAYG instalments' },
+  { id: 'fuel', title: 'Fuel tax credits' },
+  { id: 'totals', title: 'Totals' },
+];
+
+const LABELS_BY_CODE = new Map(BAS_LABELS.map(label => [label.code, label]));
+
+export function getLabel(code) {
+  const label = LABELS_BY_CODE.get(code);
+  if (!label) {
+    throw new RangeError(`code must be a BAS label code, received ${code}`);
+  }
+  return label;
+}
+
+/** Formats a label for use in a sentence: `GST on sales (1A)`. */
+export function formatLabelName(code) {
+  return `${getLabel(code).name} (${code})`;
+}
