@@ -1,0 +1,8 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export async function copyText(text) {
+  const isCopied = await setStringAsync(text);
+  if (!isCopied) {
+    throw new Error('Clipboard.setStringAsync returned false');
+  }
+}
