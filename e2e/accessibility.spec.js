@@ -1,0 +1,30 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { listScreens, openScreen } from './support/screen-catalogue';
+
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+async function listViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
+    );
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(colorScheme, () => {
+    test.use({ colorScheme });
+
+    for (const screen of listScreens()) {
+      test(`${screen.name} has no serious or critical axe violation`, async ({ page }) => {
+        await openScreen(page, screen);
+
+        expect(await listViolations(page)).toEqual([]);
+      });
+    }
+  });
+}

@@ -1,0 +1,6 @@
+export const screens = [
+  {
+    name: 'first-launch',
+    showScreen: page => page.getByRole('button', { name: 'I understand' }).waitFor(),
+  },
+];
