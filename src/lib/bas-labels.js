@@ -3,7 +3,7 @@ import basLabels from '../data/bas-labels.json';
 /**
  * Every label, in the order of the ATO's form.
  *
- * - `explanation` is one line and `help` is a paragraph.
+ * - `explanation` is one line, `help` is a paragraph and `formula` says how the value arises.
  * - `valueType` is 'money', 'percent' or 'reasonCode'.
  * - `isAlwaysShown` puts the label on the summary even when the period does not use it.
  * - `isCalculatedByForm` marks a label that the ATO's online form prefills or totals.

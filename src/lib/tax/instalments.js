@@ -32,46 +32,64 @@ export const NO_INSTALMENT = {
 
 const UNUSED_LABELS = { T1: 0, T7: 0, T8: 0, T9: 0, T11: 0, '5A': 0 };
 
-function calculateByAmount(period, roundLabel) {
+function calculateByAmount(period, roundSummary) {
+  const roundLabel = getLabelRounder(roundSummary);
   const isVaried = period.variedAmount != null;
   const T7 = roundLabel(period.notionalAmount ?? 0);
   const T8 = isVaried ? roundLabel(period.estimatedAnnualTax ?? 0) : 0;
   const T9 = roundLabel(period.variedAmount ?? 0);
   return {
     labels: { ...UNUSED_LABELS, T7, T8, T9, '5A': isVaried ? T9 : T7 },
+    sourceLabelCode: isVaried ? 'T9' : 'T7',
     isVaried,
     missingLabelCodes: isVaried || period.notionalAmount != null ? [] : ['T7'],
   };
 }
 
-function calculateByRate(period, roundLabel, roundingMode) {
-  const ratePercent = period.variedRate ?? period.instalmentRate;
-  const basisPoints = scaleToInteger(ratePercent ?? 0, 2);
+/** Returns the percentage at T3 if varied, else at T2. Null when neither is entered. */
+export function getAppliedRate({ variedRate, instalmentRate }) {
+  return variedRate ?? instalmentRate ?? null;
+}
+
+/** Returns T11 before its cents are dropped. With `roundSummary` it never rounds up to a dollar. */
+export function applyInstalmentRate(incomeCents, period, roundSummary) {
+  const basisPoints = scaleToInteger(getAppliedRate(period) ?? 0, 2);
+  return multiplyByRatio(incomeCents, basisPoints, 100_00, roundSummary ? 'down' : 'halfUp');
+}
+
+function calculateByRate(period, roundSummary) {
+  const roundLabel = getLabelRounder(roundSummary);
   const T1 = roundLabel(period.instalmentIncome ?? 0);
-  const T11 = roundLabel(multiplyByRatio(T1, basisPoints, 100_00, roundingMode));
+  const T11 = roundLabel(applyInstalmentRate(T1, period, roundSummary));
   return {
     labels: { ...UNUSED_LABELS, T1, T11, '5A': T11 },
+    sourceLabelCode: 'T11',
     isVaried: period.variedRate != null,
     missingLabelCodes: [
       ...(period.instalmentIncome == null ? ['T1'] : []),
-      ...(ratePercent == null ? ['T2'] : []),
+      ...(getAppliedRate(period) === null ? ['T2'] : []),
     ],
   };
 }
 
 /**
- * Returns `{ labels, isVaried, missingLabelCodes }`. `labels` has T1, T7, T8, T9, T11 and 5A in
- * cents. `missingLabelCodes` lists the inputs that 5A needs and `period` lacks.
+ * Returns `{ labels, sourceLabelCode, isVaried, missingLabelCodes }`. `labels` has T1, T7, T8, T9,
+ * T11 and 5A in cents. `sourceLabelCode` is the label that 5A copies, or null without a method.
+ * `missingLabelCodes` lists the inputs that 5A needs and `period` lacks.
  */
 export function calculateInstalment(period, { roundSummary = true } = {}) {
-  const roundLabel = getLabelRounder(roundSummary);
   switch (period.instalmentMethod) {
     case 'amount':
-      return calculateByAmount(period, roundLabel);
+      return calculateByAmount(period, roundSummary);
     case 'rate':
-      return calculateByRate(period, roundLabel, roundSummary ? 'down' : 'halfUp');
+      return calculateByRate(period, roundSummary);
     default:
-      return { labels: UNUSED_LABELS, isVaried: false, missingLabelCodes: [] };
+      return {
+        labels: UNUSED_LABELS,
+        sourceLabelCode: null,
+        isVaried: false,
+        missingLabelCodes: [],
+      };
   }
 }
 

@@ -13,6 +13,11 @@ export function sumComponents(totalCode, labels) {
   return sumBy(COMPONENT_CODES[totalCode], code => labels[code]);
 }
 
+/** A negative result is a refund. */
+export function calculateNetCents(labels) {
+  return labels['8A'] - labels['8B'];
+}
+
 /** Returns the function that turns a label's exact cents into its reported cents. */
 export function getLabelRounder(roundSummary) {
   return roundSummary ? dropCents : cents => cents;

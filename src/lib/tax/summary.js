@@ -2,7 +2,7 @@ import { sumBy } from '../arrays';
 import { getRangeCycle, listMonthRanges } from '../period-dates';
 import { listIncompleteLabels } from './incomplete-labels';
 import { calculateInstalment } from './instalments';
-import { getDeficit, getLabelRounder, sumComponents } from './label-rules';
+import { calculateNetCents, getDeficit, getLabelRounder, sumComponents } from './label-rules';
 import { getWithholdingMonth, WITHHOLDING_LABEL_CODES } from './line-effects';
 import { sumLines } from './line-totals';
 
@@ -48,10 +48,6 @@ function calculateLabels(period, lineTotals, roundSummary) {
   return labels;
 }
 
-function calculateNetCents(labels) {
-  return labels['8A'] - labels['8B'];
-}
-
 function listMonthlyStatements(period, lineTotals, roundLabel) {
   const monthRanges = hasMonthlyStatements(period) ? listMonthRanges(period).slice(0, -1) : [];
   return monthRanges.map(range => {
@@ -63,7 +59,7 @@ function listMonthlyStatements(period, lineTotals, roundLabel) {
 /**
  * Returns the BAS of `period` from the result of `sumLines`. All amounts are cents.
  *
- * A negative `netCents` is a refund. `netCentsToLodge` is the net amount of the whole-dollar labels
+ * A negative `netCents` is a refund. `labelsToLodge` and `netCentsToLodge` are whole dollars
  * for either value of `roundSummary`. `salesExcludingInputTaxedCents` is null when the period has
  * no input-taxed sale.
  */

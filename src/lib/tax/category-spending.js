@@ -1,0 +1,30 @@
+import { groupBy, sumBy } from '../arrays';
+import { findCategory } from '../categories';
+import { multiplyByRatio } from '../rounding';
+import { calculateGstSteps } from './gst';
+
+function calculateSpentCents(purchase, rateTable) {
+  const { amount, includesGst, businessUsePercent, refundType } = purchase;
+  const addedGstCents = includesGst ? 0 : calculateGstSteps(purchase, rateTable).chargedCents;
+  const businessCents = multiplyByRatio(amount + addedGstCents, businessUsePercent ?? 100, 100);
+  return refundType ? -businessCents : businessCents;
+}
+
+/**
+ * Returns `[{ categoryId, name, cents }]`, largest first: the business share of purchases, with
+ * GST and net of refunds. Lines that are not on the BAS, such as transfers, are left out.
+ * `categoryId` is null for purchases without a category.
+ */
+export function sumSpendingByCategory(transactions, rateTable) {
+  const purchases = transactions.filter(
+    ({ kind, gstStatus }) => kind === 'purchase' && gstStatus !== 'excluded',
+  );
+  return [...groupBy(purchases, purchase => purchase.categoryId ?? null)]
+    .map(([categoryId, categoryPurchases]) => ({
+      categoryId,
+      name: findCategory(categoryId)?.shortName ?? 'No category',
+      cents: sumBy(categoryPurchases, purchase => calculateSpentCents(purchase, rateTable)),
+    }))
+    .filter(({ cents }) => cents !== 0)
+    .sort((first, second) => second.cents - first.cents);
+}

@@ -1,0 +1,125 @@
+import { BAS_LABELS, BAS_SECTIONS, getLabel } from '../bas-labels';
+import { formatCents, formatDollars } from '../money';
+import { calculateInstalment, VARIATION_REASONS } from './instalments';
+
+/** The period field in which the user enters each instalment label. */
+export const PERIOD_FIELDS_BY_CODE = {
+  T1: 'instalmentIncome',
+  T2: 'instalmentRate',
+  T3: 'variedRate',
+  T4: 'variationReason',
+  T7: 'notionalAmount',
+  T8: 'estimatedAnnualTax',
+  T9: 'variedAmount',
+};
+
+function listInstalmentCodes(period) {
+  const { isVaried } = calculateInstalment(period);
+  switch (period.instalmentMethod) {
+    case 'amount':
+      return isVaried ? ['T7', 'T8', 'T9', 'T4'] : ['T7'];
+    case 'rate':
+      return isVaried ? ['T1', 'T2', 'T3', 'T11', 'T4'] : ['T1', 'T2', 'T11'];
+    default:
+      return [];
+  }
+}
+
+/** Formats cents as `$1,250` when `summary` is rounded and as `$1,250.40` when it is not. */
+export function formatSummaryAmount(cents, summary) {
+  return summary.isRounded ? formatDollars(cents) : formatCents(cents);
+}
+
+/** Returns the word that follows the net amount. */
+export function getNetDirection(netCents) {
+  return netCents < 0 ? 'refund' : 'payable';
+}
+
+function getLabelValue({ code, valueType }, period, summary, isInUse) {
+  if (valueType !== 'money') {
+    return isInUse ? (period[PERIOD_FIELDS_BY_CODE[code]] ?? null) : null;
+  }
+  const field = PERIOD_FIELDS_BY_CODE[code];
+  return isInUse && field && period[field] == null ? null : summary.labels[code];
+}
+
+function formatLabelValue({ valueType }, value, summary, isInUse) {
+  if (value === null) {
+    return isInUse ? 'Not entered' : 'Not used';
+  }
+  if (valueType === 'money') {
+    return formatSummaryAmount(value, summary);
+  }
+  return valueType === 'percent' ? `${value}%` : String(value);
+}
+
+function getExplanation({ code, explanation }, value) {
+  const reason = code === 'T4' ? VARIATION_REASONS.find(other => other.code === value) : null;
+  return reason?.name ?? explanation;
+}
+
+function buildSubRow(code, summary) {
+  if (code === 'G1' && summary.salesExcludingInputTaxedCents !== null) {
+    const displayText = formatSummaryAmount(summary.salesExcludingInputTaxedCents, summary);
+    return { name: 'Excluding input-taxed sales', displayText };
+  }
+  if (code === '9' && !summary.isRounded) {
+    const direction = getNetDirection(summary.netCentsToLodge);
+    const displayText = `${formatDollars(summary.labelsToLodge['9'])} ${direction}`;
+    return { name: 'To lodge, in whole dollars', displayText };
+  }
+  return null;
+}
+
+/**
+ * Returns the label's fields from `BAS_LABELS`, plus:
+ *
+ * - `value`: cents, a percentage or a reason code, by `valueType`. Null when there is none.
+ * - `displayText`: the formatted value. Label 9 ends in `payable` or `refund`.
+ * - `isInUse`: the label is not zero, or the period's instalment method asks for it.
+ * - `isIncomplete`: the label depends on an unknown amount.
+ * - `subRow`: `{ name, displayText }` to show directly below the row, or null.
+ */
+export function buildSummaryRow(code, period, summary) {
+  const label = getLabel(code);
+  const isInUse = summary.labels[code] > 0 || listInstalmentCodes(period).includes(code);
+  const value = getLabelValue(label, period, summary, isInUse);
+  const valueText = formatLabelValue(label, value, summary, isInUse);
+  return {
+    ...label,
+    explanation: getExplanation(label, value),
+    value,
+    displayText: code === '9' ? `${valueText} ${getNetDirection(summary.netCents)}` : valueText,
+    isInUse,
+    isIncomplete: summary.incompleteLabels.includes(code),
+    subRow: buildSubRow(code, summary),
+  };
+}
+
+function isRowShown({ code, isAlwaysShown, isInUse }, { labels }) {
+  // Without W3 or W4, W5 would only repeat W2 and label 4.
+  return code === 'W5' ? labels.W5 !== labels.W2 : isAlwaysShown || isInUse;
+}
+
+/** Returns the rows that the summary shows, in the order of the ATO's form. */
+export function listSummaryRows(period, summary) {
+  const rows = BAS_LABELS.map(({ code }) => buildSummaryRow(code, period, summary));
+  return rows.filter(row => isRowShown(row, summary));
+}
+
+/** Returns `[{ id, title, rows }]`, one item for each of `BAS_SECTIONS`. */
+export function listSummarySections(period, summary) {
+  const rows = listSummaryRows(period, summary);
+  return BAS_SECTIONS.map(section => ({
+    ...section,
+    rows: rows.filter(row => row.section === section.id),
+  }));
+}
+
+/** Returns the rows of one of `summary.monthlyStatements`, in the shape of the summary's rows. */
+export function listStatementRows(statement, period, summary) {
+  const statementSummary = { ...summary, labels: statement.labels };
+  return BAS_LABELS.filter(({ code }) => code in statement.labels)
+    .map(({ code }) => buildSummaryRow(code, period, statementSummary))
+    .filter(row => isRowShown(row, statementSummary));
+}
