@@ -1,0 +1,79 @@
+import { periodRecordSchema } from '../../lib/schemas/record-schemas';
+import { carryForwardInstalment } from '../../lib/tax/instalments';
+import { assertDraftPeriod, assertPeriodRange, parseRecord } from '../invariants';
+import { createPeriodChange, listPeriodDeletionChanges } from '../record-changes';
+
+/** These fields change no figure, so a finalised period accepts them. */
+const CHECKLIST_FIELDS = ['dismissedFindingIds', 'copiedLabels'];
+
+/** Returns a validated draft, without `lineTotals`, that has not been stored. */
+export function buildDraftPeriod(id, business, { startDate, endDate }, businessPeriods) {
+  const period = parseRecord(periodRecordSchema, {
+    id,
+    businessId: business.id,
+    startDate,
+    endDate,
+    status: 'draft',
+    finalisedAt: null,
+    gstBasis: business.gstBasis,
+    withholdingCycle: business.withholdingCycle,
+    ...carryForwardInstalment({ startDate, endDate }, businessPeriods),
+    hasDamagedRecords: false,
+    dismissedFindingIds: [],
+    copiedLabels: {},
+  });
+  assertPeriodRange(period, businessPeriods);
+  return period;
+}
+
+export async function createPeriod({ store, createId }, { businessId, ...range }) {
+  const business = store.getBusiness(businessId);
+  const period = buildDraftPeriod(createId(), business, range, store.listPeriods(businessId));
+  await store.commitChanges([createPeriodChange(period, {})]);
+  return store.getPeriod(period.id);
+}
+
+async function writePeriodFields(store, periodId, fields) {
+  const period = { ...store.getPeriod(periodId), ...fields };
+  await store.commitChanges([{ collection: 'periods', records: [period] }]);
+  return period;
+}
+
+/** `changes` cannot set the ids, the status, the damage mark or the totals. */
+export async function updatePeriod({ store }, periodId, changes) {
+  const storedPeriod = store.getPeriod(periodId);
+  if (Object.keys(changes).some(fieldName => !CHECKLIST_FIELDS.includes(fieldName))) {
+    assertDraftPeriod(storedPeriod);
+  }
+  const { id, businessId, status, finalisedAt, hasDamagedRecords, ...editableFields } = parseRecord(
+    periodRecordSchema,
+    { ...storedPeriod, ...changes },
+  );
+  const { startDate, endDate } = editableFields;
+  if (startDate === storedPeriod.startDate && endDate === storedPeriod.endDate) {
+    return writePeriodFields(store, periodId, editableFields);
+  }
+
+  // Withholding is totalled by month of the period, so a new range needs new totals.
+  assertPeriodRange({ ...storedPeriod, startDate, endDate }, store.getState().periods);
+  const { period, ...lines } = await store.readPeriodRecords(periodId);
+  await store.commitChanges([createPeriodChange({ ...period, ...editableFields }, lines)]);
+  return store.getPeriod(periodId);
+}
+
+export function finalisePeriod({ store, getNow }, periodId) {
+  const finalisedAt = store.getPeriod(periodId).finalisedAt ?? getNow();
+  return writePeriodFields(store, periodId, { status: 'finalised', finalisedAt });
+}
+
+export function reopenPeriod({ store }, periodId) {
+  return writePeriodFields(store, periodId, { status: 'draft', finalisedAt: null });
+}
+
+export function acknowledgeDamage({ store }, periodId) {
+  return writePeriodFields(store, periodId, { hasDamagedRecords: false });
+}
+
+export function deletePeriod({ store }, periodId) {
+  return store.commitChanges(listPeriodDeletionChanges([store.getPeriod(periodId)]));
+}
