@@ -4,6 +4,7 @@
  */
 export function findClippedAmounts() {
   const AMOUNT_PATTERN = /[−+]?\$\d(?:[\d,.]*\d)?/g;
+  const CLIPPING_OVERFLOWS = ['hidden', 'clip'];
   const TOLERANCE = 1;
 
   function exceedsWidth(box, bounds) {
@@ -14,10 +15,11 @@ export function findClippedAmounts() {
   function isClipped(box, element) {
     const { overflowX, overflowY } = getComputedStyle(element);
     const bounds = element.getBoundingClientRect();
+    // The bottom quarter of a line is for descenders, which digits lack.
     const exceedsHeight = box.bottom - box.height / 4 > bounds.bottom;
     if (
-      (overflowX === 'hidden' && exceedsWidth(box, bounds)) ||
-      (overflowY === 'hidden' && exceedsHeight)
+      (CLIPPING_OVERFLOWS.includes(overflowX) && exceedsWidth(box, bounds)) ||
+      (CLIPPING_OVERFLOWS.includes(overflowY) && exceedsHeight)
     ) {
       return true;
     }
