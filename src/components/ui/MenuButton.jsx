@@ -1,0 +1,20 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState } from 'react';
+import { ActionSheet } from './ActionSheet';
+import { IconButton } from './IconButton';
+
+/** A three-dot button that opens an `ActionSheet`. */
+export function MenuButton({ label, title, actions, color }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={EllipsisVertical}
+        label={label}
+        color={color}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ActionSheet title={title} actions={actions} onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createStylesHook } from '../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** Reveals Delete on a left swipe. It closes when a list recycles it for another `itemId`. */
+export function SwipeToDelete({ itemId, onDelete, children }) {
+  const styles = useStyles();
+  const swipeableRef = useRef(null);
+  const [swipedItemId, setSwipedItemId] = useState(null);
+  if (swipedItemId !== null && swipedItemId !== itemId) {
+    setSwipedItemId(null);
+  }
+  useLayoutEffect(() => swipeableRef.current.reset(), [itemId]);
+
+  function renderDeleteAction() {
+    return (
+      <View style={styles.action}>
+        {swipedItemId !== null && (
+          <Touchable aria-label="Delete" onPress={onDelete} style={styles.button}>
+            <Icon source={Trash} color="onError" />
+            <AppText variant="badge" color="onError" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              Delete
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      renderRightActions={renderDeleteAction}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwipedItemId(itemId)}
+      onSwipeableClose={() => setSwipedItemId(null)}
+      childrenContainerStyle={styles.row}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    row: { backgroundColor: colors.surface },
+    action: { backgroundColor: colors.error, width: 84 },
+    button: { alignItems: 'center', flex: 1, gap: 2, justifyContent: 'center' },
+  }),
+);

@@ -1,0 +1,85 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { createStylesHook } from '../../theme/theme';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+function ToastCard({ message, action, isError }) {
+  const styles = useStyles();
+  const textColor = isError ? 'onError' : 'onToast';
+
+  function runAction() {
+    Toast.hide();
+    action.onPress();
+  }
+
+  return (
+    <View role="alert" style={[styles.card, isError && styles.errorCard]}>
+      {isError && <Icon source={CircleAlert} color={textColor} />}
+      <AppText color={textColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
+          <AppText
+            variant="amount"
+            color={isError ? textColor : 'toastAction'}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+function renderToast({ isVisible, type, text1, props }) {
+  return (
+    isVisible && <ToastCard message={text1} action={props.action} isError={type === 'error'} />
+  );
+}
+
+const TOAST_CONFIG = { info: renderToast, error: renderToast };
+
+/** Draws toasts clear of the action bar and the Add button. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="info"
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + sizes.actionBar + FLOATING_BUTTON_CLEARANCE}
+    />
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    card: {
+      alignItems: 'center',
+      alignSelf: 'stretch',
+      backgroundColor: colors.toast,
+      borderRadius: radii.button,
+      boxShadow: `0 6px 16px ${colors.raisedShadow}`,
+      flexDirection: 'row',
+      gap: spacing.md,
+      marginHorizontal: spacing.lg,
+      paddingHorizontal: spacing.lg,
+    },
+    errorCard: { backgroundColor: colors.error },
+    message: { flex: 1, paddingVertical: 14 },
+    action: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minHeight: sizes.touchTarget,
+      minWidth: sizes.touchTarget,
+    },
+  }),
+);

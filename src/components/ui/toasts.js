@@ -1,0 +1,39 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+const DEFAULT_ERROR_MESSAGE =
+  'Couldn’t save. Check that your phone has free space, then try again.';
+
+function presentToast(type, message, visibilityTime, action) {
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({ type, text1: message, position, visibilityTime, props: { action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** `action` is an optional `{ label, onPress }`. */
+export function showToast(message, action) {
+  presentToast('info', message, action ? LONG_DURATION_MS : SHORT_DURATION_MS, action);
+}
+
+export function showErrorMessage(message, action) {
+  presentToast('error', message, LONG_DURATION_MS, action);
+}
+
+/** Shows an AppError's `userMessage`, or `fallbackMessage` for any other error. */
+export function showErrorToast(error, fallbackMessage = DEFAULT_ERROR_MESSAGE, action) {
+  showErrorMessage(error.userMessage ?? fallbackMessage, action);
+}
+
+/** Offers Undo. A failed undo offers itself again, because nothing else can restore the change. */
+export function showUndoToast(message, undoChange) {
+  async function runUndo() {
+    try {
+      await undoChange();
+    } catch (error) {
+      showErrorToast(error, 'Couldn’t undo that.', { label: 'Try again', onPress: runUndo });
+    }
+  }
+  showToast(message, { label: 'Undo', onPress: runUndo });
+}
