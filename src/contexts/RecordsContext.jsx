@@ -1,0 +1,69 @@
+import { createContext, use, useMemo, useState, useSyncExternalStore } from 'react';
+import { compareDates } from '../lib/dates';
+import { createRepositories } from '../storage/create-repositories';
+import { useRateTable, useServices } from './ServicesContext';
+
+const RecordsContext = createContext(null);
+
+export function RecordsProvider({ onCorruptDocument, children }) {
+  const { keyValueStore, getNow, createId } = useServices();
+  const rateTable = useRateTable();
+  const [repositories] = useState(() =>
+    createRepositories({ keyValueStore, rateTable, getNow, createId, onCorruptDocument }),
+  );
+  return <RecordsContext value={repositories}>{children}</RecordsContext>;
+}
+
+export function useRepositories() {
+  return use(RecordsContext);
+}
+
+/** `selectValue(state)` must return a part of the state, not a new object. */
+export function useRecordState(selectValue) {
+  const { subscribeToState, getState } = useRepositories();
+  return useSyncExternalStore(subscribeToState, () => selectValue(getState()));
+}
+
+export function useSettings() {
+  return useRecordState(state => state.settings);
+}
+
+export function useBusinesses() {
+  return useRecordState(state => state.businesses);
+}
+
+export function usePeriods() {
+  return useRecordState(state => state.periods);
+}
+
+/** A screen stays mounted while it closes, so it keeps the last value of a deleted record. */
+function useRetainedRecord(selectRecord) {
+  const record = useRecordState(selectRecord);
+  const [lastRecord, setLastRecord] = useState(record);
+  if (record && record !== lastRecord) {
+    setLastRecord(record);
+  }
+  return record ?? lastRecord;
+}
+
+/** Returns undefined when no business has had `businessId` since the caller mounted. */
+export function useBusiness(businessId) {
+  return useRetainedRecord(state => state.businesses.find(({ id }) => id === businessId));
+}
+
+/** Returns undefined when no period has had `periodId` since the caller mounted. */
+export function usePeriod(periodId) {
+  return useRetainedRecord(state => state.periods.find(({ id }) => id === periodId));
+}
+
+/** Returns the periods of a business, newest first. */
+export function useBusinessPeriods(businessId) {
+  const periods = usePeriods();
+  return useMemo(
+    () =>
+      periods
+        .filter(period => period.businessId === businessId)
+        .sort((first, second) => compareDates(second.startDate, first.startDate)),
+    [periods, businessId],
+  );
+}
