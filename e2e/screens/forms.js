@@ -1,0 +1,65 @@
+import { clickButton, openBusiness, openWorkspace } from '../support/navigation';
+
+async function openBusinessForm(page) {
+  await openBusiness(page);
+  await clickButton(page, 'Edit business');
+}
+
+async function openWorkspaceMenu(page) {
+  await openWorkspace(page);
+  await clickButton(page, 'Period options');
+}
+
+async function fillManualEntry(page) {
+  await openWorkspaceMenu(page);
+  await clickButton(page, 'Correct an earlier BAS');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('182.50');
+}
+
+export const screens = [
+  { name: 'business-form', demo: 'standard', showScreen: openBusinessForm },
+  {
+    name: 'business-form-invalid',
+    demo: 'empty',
+    showScreen: async page => {
+      await clickButton(page, 'Add business');
+      await page.getByRole('textbox', { name: 'ABN' }).fill('12345678901');
+      await clickButton(page, 'Save');
+    },
+  },
+  {
+    name: 'business-delete-dialog',
+    demo: 'standard',
+    showScreen: async page => {
+      await openBusinessForm(page);
+      await clickButton(page, 'Delete business');
+    },
+  },
+  { name: 'workspace-menu', demo: 'standard', showScreen: openWorkspaceMenu },
+  { name: 'manual-entry-form', demo: 'standard', showScreen: fillManualEntry },
+  {
+    name: 'manual-entry-outside-period',
+    demo: 'standard',
+    showScreen: async page => {
+      await fillManualEntry(page);
+      await clickButton(page, /^Date,/);
+      await page.getByLabel('Date picker').fill('2027-01-04');
+      await clickButton(page, 'Done');
+      await clickButton(page, 'Save');
+    },
+  },
+  {
+    name: 'manual-entry-undo-toast',
+    demo: 'standard',
+    showScreen: async page => {
+      await fillManualEntry(page);
+      await clickButton(page, 'Save, add another');
+      await page.getByText('Added to Oct–Dec 2026').waitFor();
+      await page.getByRole('textbox', { name: 'Amount' }).fill('40');
+      await clickButton(page, 'Save');
+      await clickButton(page, /182\.50/);
+      await clickButton(page, 'Delete manual entry');
+      await page.getByRole('button', { name: 'Undo' }).waitFor();
+    },
+  },
+];

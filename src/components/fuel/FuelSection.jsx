@@ -1,0 +1,14 @@
+import { LineList } from '../lines/LineList';
+import { ManualEntryLink } from '../manual-entries/ManualEntryLink';
+import { useManualEntries } from '../manual-entries/use-manual-entries';
+
+export function FuelSection({ period, lines }) {
+  const manualEntries = useManualEntries(lines, 'fuel');
+  return (
+    <LineList
+      period={period}
+      manualEntries={manualEntries}
+      footer={<ManualEntryLink period={period} section="fuel" />}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { Badge } from '../ui/Badge';
+
+export function StatusBadge({ period }) {
+  return period.status === 'finalised' ? (
+    <Badge label="Finalised" tone="positive" />
+  ) : (
+    <Badge label="Draft" tone="warning" />
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function BackupScreen() {
+  return <Screen title="Backup" />;
+}
