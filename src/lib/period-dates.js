@@ -60,6 +60,10 @@ export function getQuarterNumber(date) {
   return Math.floor(monthIndex / 3) + 1;
 }
 
+export function isQuarterEnd(date) {
+  return date === getRangeForDate(date, 'quarterly').endDate;
+}
+
 /** Formats the financial year containing `date` as `2026–27`. */
 export function formatFinancialYear(date) {
   const startYear = getFinancialYearStart(date);

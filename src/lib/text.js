@@ -11,3 +11,8 @@ export function getInitials(name) {
   const characters = words.length > 1 ? words.map(word => [...word][0]) : [...(words[0] ?? name)];
   return characters.slice(0, 2).join('').toUpperCase();
 }
+
+/** Returns `text` in lower case with single spaces, for comparing typed names. */
+export function normaliseName(text) {
+  return text.toLowerCase().replace(/\s+/g, ' ').trim();
+}

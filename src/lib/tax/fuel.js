@@ -20,3 +20,7 @@ export function calculateFuelCredit(litres, centsPerLitre) {
     10 ** (LITRE_DECIMAL_PLACES + RATE_DECIMAL_PLACES),
   );
 }
+
+export function isFuelRateMissing(fuelEntry) {
+  return fuelEntry.rateCentsPerLitre === null;
+}

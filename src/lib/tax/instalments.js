@@ -1,6 +1,6 @@
 import { sumBy } from '../arrays';
-import { compareDates, splitDate } from '../dates';
-import { getFinancialYearStart, getQuarterNumber } from '../period-dates';
+import { compareDates } from '../dates';
+import { getFinancialYearStart, getQuarterNumber, isQuarterEnd } from '../period-dates';
 import { dropCents, multiplyByRatio, scaleToInteger } from '../rounding';
 import { getLabelRounder } from './label-rules';
 
@@ -119,7 +119,7 @@ export function sumEarlierInstalments(period, businessPeriods) {
 
 /** Instalments are quarterly, so only a range that ends a quarter normally has one. */
 export function isInstalmentPeriod({ endDate }) {
-  return splitDate(endDate).month % 3 === 0;
+  return isQuarterEnd(endDate);
 }
 
 /** Returns the latest period before `range` that ends a quarter, or null. */

@@ -1,3 +1,4 @@
+import { isFuelRateMissing } from './fuel';
 import {
   EFFECT_VISITORS,
   getGstLabelCode,
@@ -5,7 +6,7 @@ import {
   getWithholdingMonth,
   WITHHOLDING_LABEL_CODES,
 } from './line-effects';
-import { getWithheldCents } from './withholding';
+import { isWithholdingMissing } from './withholding';
 
 function sumTransactions(transactions, addToLabel) {
   const reviewLabelCodes = new Set();
@@ -69,8 +70,8 @@ export function sumLines({
     labelCents,
     withholdingByMonth,
     ...transactionTotals,
-    missingRateCount: fuelEntries.filter(entry => entry.rateCentsPerLitre === null).length,
-    missingWithholdingCount: payRuns.filter(payRun => getWithheldCents(payRun) === null).length,
+    missingRateCount: fuelEntries.filter(isFuelRateMissing).length,
+    missingWithholdingCount: payRuns.filter(isWithholdingMissing).length,
     lineCounts: {
       transactions: transactions.length,
       payRuns: payRuns.length,

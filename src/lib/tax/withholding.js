@@ -74,3 +74,7 @@ export function calculateWithholding(payRun, rateTable) {
 export function getWithheldCents({ withheldOverride, withheldCalc }) {
   return withheldOverride ?? withheldCalc ?? null;
 }
+
+export function isWithholdingMissing(payRun) {
+  return getWithheldCents(payRun) === null;
+}

@@ -1,0 +1,37 @@
+import { formatLabelName } from '../../bas-labels';
+import { isQuarterEnd } from '../../period-dates';
+import { getWithholdingMonth } from '../line-effects';
+import { isWithholdingMonthOnBas, summariseTotals } from '../summary';
+import { isWageDescription } from './description-patterns';
+import { createFinding } from './finding';
+
+/** A chosen category decides, so a sole trader's "wages" under drawings are not wages. */
+function isWagePayment({ kind, refundType, categoryId, description }) {
+  if (kind !== 'purchase' || refundType) {
+    return false;
+  }
+  return categoryId ? categoryId === 'wages' : isWageDescription(description);
+}
+
+export function checkUnreportedWages({ period, transactions }, { lineTotals }) {
+  // A quarterly withholder who reports GST monthly has W labels only at the end of a quarter.
+  const reportsWages = period.withholdingCycle === 'monthly' || isQuarterEnd(period.endDate);
+  if (!reportsWages || summariseTotals(period, lineTotals).labels.W1 > 0) {
+    return null;
+  }
+  const lines = transactions
+    .filter(isWagePayment)
+    .filter(({ date }) => isWithholdingMonthOnBas(getWithholdingMonth(date, period), period));
+  if (lines.length === 0) {
+    return null;
+  }
+  return createFinding({
+    kind: 'unreportedWages',
+    section: 'wages',
+    title: 'Wages paid, but none reported',
+    detail: `${formatLabelName('W1')} is $0. Add each pay, or your payroll totals, under Wages.`,
+    isAdvisory: true,
+    lineType: 'transactions',
+    lines,
+  });
+}
