@@ -7,7 +7,10 @@ export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`
 
 /** Returns the first characters of the first two words, or the first two of a single word. */
 export function getInitials(name) {
-  const words = name.split(/[\s&+()"'-]+/).filter(Boolean);
+  const words = name
+    .replace(/['’]/g, '')
+    .split(/[\s&+()"-]+/)
+    .filter(Boolean);
   const characters = words.length > 1 ? words.map(word => [...word][0]) : [...(words[0] ?? name)];
   return characters.slice(0, 2).join('').toUpperCase();
 }

@@ -22,10 +22,8 @@ export function listIncompleteLabels(period, lineTotals, instalment) {
   if (codes.size === 0) {
     return [];
   }
-  return BAS_LABELS.map(label => label.code).filter(
-    code =>
-      code === '9' ||
-      codes.has(code) ||
-      COMPONENT_CODES[code]?.some(componentCode => codes.has(componentCode)),
-  );
+  function isIncomplete(code) {
+    return code === '9' || codes.has(code) || (COMPONENT_CODES[code] ?? []).some(isIncomplete);
+  }
+  return BAS_LABELS.map(label => label.code).filter(isIncomplete);
 }

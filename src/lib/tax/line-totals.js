@@ -8,6 +8,17 @@ import {
 } from './line-effects';
 import { isWithholdingMissing } from './withholding';
 
+/** Adds the labels that reviewing `transaction` can change to the Set `labelCodes`. */
+function addReviewLabelCodes(transaction, labelCodes) {
+  labelCodes.add(getGstLabelCode(transaction));
+  if (transaction.kind === 'sale') {
+    labelCodes.add('G1');
+  }
+  if (transaction.reviewReasons?.includes('fees')) {
+    labelCodes.add('1B');
+  }
+}
+
 function sumTransactions(transactions, addToLabel) {
   const reviewLabelCodes = new Set();
   let reviewCount = 0;
@@ -19,10 +30,7 @@ function sumTransactions(transactions, addToLabel) {
     }
     if (transaction.needsReview) {
       reviewCount += 1;
-      reviewLabelCodes.add(getGstLabelCode(transaction));
-      if (transaction.kind === 'sale') {
-        reviewLabelCodes.add('G1');
-      }
+      addReviewLabelCodes(transaction, reviewLabelCodes);
     }
   });
   return { inputTaxedSalesCents, reviewCount, reviewLabelCodes: [...reviewLabelCodes].sort() };
