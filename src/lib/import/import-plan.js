@@ -1,0 +1,119 @@
+import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answer';
+import { isFeeKey } from './import-keys';
+import { getGroupKey, getTransactionGroupKey, REMEMBERED_ANSWER_TYPES } from './import-rules';
+import { listPayeeGroups } from './payee-groups';
+
+function listIncluded({ transactions, omittedKeys }) {
+  return omittedKeys.size === 0
+    ? transactions
+    : transactions.filter(({ importKey }) => !omittedKeys.has(importKey));
+}
+
+function setInclusion(plan, target, isIncluded) {
+  const omittedKeys = new Set(plan.omittedKeys);
+  listKeysWithFees(selectTransactions(plan.transactions, target)).forEach(importKey =>
+    isIncluded ? omittedKeys.delete(importKey) : omittedKeys.add(importKey),
+  );
+  return { ...plan, omittedKeys };
+}
+
+/** Returns the answered plan, with the new rules recorded under `source`, and those rules. */
+function recordAnswer(plan, target, answer, source) {
+  // Omitted rows follow their group's category, but take no share of its fees or receipt GST.
+  const isAboutPayee = REMEMBERED_ANSWER_TYPES.includes(answer.type);
+  const candidates = isAboutPayee ? plan.transactions : listIncluded(plan);
+  const { transactions, rules } = applyAnswer(plan, candidates, target, answer);
+  const rulesByGroupKey = new Map(plan.rulesByGroupKey);
+  const sourcesByGroupKey = new Map(plan.sourcesByGroupKey);
+  rules.forEach(rule => {
+    const groupKey = getGroupKey(rule.direction, rule.payeeKey);
+    rulesByGroupKey.set(groupKey, rule);
+    sourcesByGroupKey.set(groupKey, source);
+  });
+  return { plan: { ...plan, transactions, rulesByGroupKey, sourcesByGroupKey }, rules };
+}
+
+/** Refunds follow the choices for the same payee's payments, until they get one of their own. */
+function updateLinkedRefunds(plan, target, answer, rules) {
+  const linkedRefundKeys = new Set(plan.linkedRefundKeys);
+  const answeredKeys =
+    target.groupKeys ?? selectTransactions(plan.transactions, target).map(getTransactionGroupKey);
+  answeredKeys.forEach(groupKey => linkedRefundKeys.delete(groupKey));
+  const groupKeys = rules
+    .map(({ payeeKey }) => getGroupKey('in', payeeKey))
+    .filter(groupKey => linkedRefundKeys.has(groupKey));
+  const nextPlan = { ...plan, linkedRefundKeys };
+  return groupKeys.length > 0
+    ? recordAnswer(nextPlan, { groupKeys }, answer, 'suggestion').plan
+    : nextPlan;
+}
+
+/**
+ * Returns the plan after `answer` for `target`; docs/statement-import.md lists both. Throws an
+ * AppError when a typed amount is too high.
+ */
+export function answerImportPlan(plan, target, answer) {
+  if (answer.type === 'inclusion') {
+    return setInclusion(plan, target, answer.isIncluded);
+  }
+  const result = recordAnswer(plan, target, answer, 'user');
+  return REMEMBERED_ANSWER_TYPES.includes(answer.type)
+    ? updateLinkedRefunds(result.plan, target, answer, result.rules)
+    : result.plan;
+}
+
+function countRows(transactions) {
+  const totals = {
+    rowCount: 0,
+    categorisedCount: 0,
+    reviewCount: 0,
+    invoiceDateCount: 0,
+    firstDate: null,
+    lastDate: null,
+  };
+  transactions.forEach(({ importKey, date, categoryId, reviewReasons }) => {
+    totals.reviewCount += reviewReasons.length > 0 ? 1 : 0;
+    if (!isFeeKey(importKey)) {
+      totals.rowCount += 1;
+      totals.categorisedCount += categoryId === null ? 0 : 1;
+      totals.invoiceDateCount += reviewReasons.includes('invoiceDate') ? 1 : 0;
+      totals.firstDate =
+        totals.firstDate === null || date < totals.firstDate ? date : totals.firstDate;
+      totals.lastDate = totals.lastDate === null || date > totals.lastDate ? date : totals.lastDate;
+    }
+  });
+  return totals;
+}
+
+/**
+ * Returns everything that the review screen shows. Counts and dates cover the bank rows to be
+ * imported; `reviewCount` also covers their fee lines.
+ */
+export function summariseImportPlan(plan) {
+  const groups = listPayeeGroups(plan.transactions, plan);
+  return {
+    groups,
+    ...countRows(listIncluded(plan)),
+    uncategorisedPayeeCount: groups.filter(({ status }) => status === 'needsCategory').length,
+    outsidePeriodCount: plan.outsidePeriodCount,
+    alreadyImportedCount: plan.alreadyImportedCount,
+    possibleDuplicates: plan.possibleDuplicates,
+  };
+}
+
+export function isRowIncluded(plan, { importKey }) {
+  return !plan.omittedKeys.has(importKey);
+}
+
+/**
+ * Returns { inputs, importRules } for one `saveLines` call. Importing accepts the suggestions of
+ * the imported rows, so they become rules too. A linked refund needs none: it follows its payee.
+ */
+export function buildImportChanges(plan) {
+  const inputs = listIncluded(plan);
+  const importRules = [...new Set(inputs.map(getTransactionGroupKey))]
+    .filter(key => plan.sourcesByGroupKey.get(key) !== 'rule' && !plan.linkedRefundKeys.has(key))
+    .map(key => plan.rulesByGroupKey.get(key))
+    .filter(Boolean);
+  return { inputs, importRules };
+}

@@ -1,0 +1,109 @@
+import { groupBy, sumBy } from '../arrays';
+import { findCategory } from '../categories';
+import { formatCents } from '../money';
+import { calculateLineGst } from '../tax/gst';
+import { formatCount } from '../text';
+import { getDirection, REVIEW_REASONS } from './categorise';
+import { findSharedValue, getGroupKey, getTransactionGroupKey } from './import-rules';
+import { formatPayeeName } from './payees';
+
+const SOURCE_LABELS = { rule: 'Your rule', suggestion: 'Suggested' };
+const REASON_LABELS = {
+  category: 'Needs a category',
+  receiptGst: 'Needs the GST on the receipt',
+  fees: 'Needs the fees taken out',
+  invoiceDate: 'Invoiced in this period?',
+};
+
+function listQuestions(transactions) {
+  const unanswered = transactions.filter(({ reviewReasons }) => reviewReasons.length > 0);
+  return REVIEW_REASONS.map(reason => {
+    const pending = unanswered.filter(({ reviewReasons }) => reviewReasons.includes(reason));
+    const totalCents = sumBy(pending, ({ amount }) => amount);
+    return { reason, label: REASON_LABELS[reason], rowCount: pending.length, totalCents };
+  }).filter(({ rowCount }) => rowCount > 0);
+}
+
+function getGroupStatus(questions) {
+  if (questions.length === 0) {
+    return 'complete';
+  }
+  return questions[0].reason === 'category' ? 'needsCategory' : 'needsAnswer';
+}
+
+function createGroup(key, transactions, { rulesByGroupKey, sourcesByGroupKey, omittedKeys }) {
+  const included = omittedKeys?.size
+    ? transactions.filter(({ importKey }) => !omittedKeys.has(importKey))
+    : transactions;
+  const displayed = included.length > 0 ? included : transactions;
+  const { payeeKey } = transactions[0];
+  const direction = getDirection(transactions[0]);
+  const oppositeKey = getGroupKey(direction === 'in' ? 'out' : 'in', payeeKey);
+  const categoryId = findSharedValue(displayed, 'categoryId');
+  const rule = rulesByGroupKey.get(key);
+  const followsRule = rule?.categoryId === categoryId;
+  const questions = listQuestions(included);
+  return {
+    key,
+    payeeName: formatPayeeName(payeeKey),
+    direction,
+    transactions,
+    includedTransactions: included,
+    totalCents: (direction === 'in' ? 1 : -1) * sumBy(displayed, ({ amount }) => amount),
+    categoryId,
+    oppositeCategoryId: rulesByGroupKey.get(oppositeKey)?.categoryId ?? null,
+    businessUsePercent: findSharedValue(displayed, 'businessUsePercent'),
+    chargesFullGst: followsRule && rule.chargesFullGst,
+    source: (followsRule && sourcesByGroupKey?.get(key)) || null,
+    questions,
+    status: included.length > 0 ? getGroupStatus(questions) : 'omitted',
+  };
+}
+
+/**
+ * Groups `transactions` by payee and direction, largest total first. A group's `categoryId` and
+ * `businessUsePercent` are null when its rows differ. `totalCents` is negative for money out.
+ */
+export function listPayeeGroups(transactions, choices) {
+  return [...groupBy(transactions, getTransactionGroupKey)]
+    .map(([key, groupTransactions]) => createGroup(key, groupTransactions, choices))
+    .sort((first, second) => Math.abs(second.totalCents) - Math.abs(first.totalCents));
+}
+
+function describeCategory({ categoryId, status }) {
+  if (categoryId === null) {
+    return status === 'needsCategory' ? null : 'Several categories';
+  }
+  return findCategory(categoryId)?.shortName;
+}
+
+function describeGst({ includedTransactions, questions }, rateTable) {
+  if (questions.some(({ reason }) => reason !== 'invoiceDate')) {
+    return null;
+  }
+  if (includedTransactions.every(({ gstStatus }) => gstStatus === 'excluded')) {
+    return 'Not on BAS';
+  }
+  const gstCents = sumBy(includedTransactions, line => calculateLineGst(line, rateTable));
+  return gstCents === 0 ? 'No GST' : `GST ${formatCents(gstCents)}`;
+}
+
+/**
+ * Returns a group's `caption`, such as `19 payments · Fuel · Your rule`, and its `gstText`, which
+ * is null until the GST is known.
+ */
+export function describeGroup(group, rateTable) {
+  const { direction, includedTransactions, businessUsePercent } = group;
+  if (group.status === 'omitted') {
+    return { caption: `${formatCount(group.transactions.length, 'row')} left out`, gstText: null };
+  }
+  const isRefund = includedTransactions.every(({ refundType }) => refundType !== null);
+  const noun = direction === 'in' ? 'deposit' : 'payment';
+  const parts = [
+    formatCount(includedTransactions.length, isRefund ? 'refund' : noun),
+    describeCategory(group),
+    (businessUsePercent ?? 100) < 100 && `${businessUsePercent}% business`,
+    SOURCE_LABELS[group.source],
+  ];
+  return { caption: parts.filter(Boolean).join(' · '), gstText: describeGst(group, rateTable) };
+}
