@@ -81,8 +81,7 @@ function DropdownSelect({ label, options, value, onChange, hasError }) {
         options={value === EMPTY_OPTION.value ? [EMPTY_OPTION, ...options] : options}
         value={value}
         onChange={onChange}
-        mode="dropdown"
-        numberOfLines={2}
+        {...Platform.select({ android: { mode: 'dropdown', numberOfLines: 2 } })}
         style={styles.dropdown}
       />
       <View style={styles.chevron}>
