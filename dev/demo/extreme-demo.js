@@ -37,7 +37,9 @@ const TRANSACTIONS = [
   {
     description: 'BOLTWATTLE HARDWARE 4821',
     amount: 431_82,
-    gstStatus: 'gstFree',
+    invoiceGstCents: 0,
+    importId: 'demo-import',
+    payeeKey: 'boltwattle hardware',
     reviewReasons: ['category'],
   },
   {
@@ -45,6 +47,8 @@ const TRANSACTIONS = [
     categoryId: 'groceries',
     amount: 186_45,
     invoiceGstCents: 0,
+    importId: 'demo-import',
+    payeeKey: 'quandong supermarket',
     reviewReasons: ['receiptGst'],
   },
   {
@@ -52,6 +56,8 @@ const TRANSACTIONS = [
     description: 'CARD TERMINAL SETTLEMENT',
     categoryId: 'salesTaxable',
     amount: 1_942_17,
+    importId: 'demo-import',
+    payeeKey: 'card terminal settlement',
     reviewReasons: ['fees', 'invoiceDate'],
   },
 ].map(fields => buildTransaction({ date: '2026-12-31', ...fields }));
