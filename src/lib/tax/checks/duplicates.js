@@ -7,46 +7,51 @@ import { formatLineCount, listLineGroups } from './line-groups';
 const ROUTINE_ITEM_MAX_CENTS = 100_00;
 const ROUTINE_ITEM_MIN_COUNT = 3;
 
+/** Returns each group of two or more lines that share a key. */
+function listRepeatedGroups(lines, getKey) {
+  return [...groupBy(lines, getKey).values()].filter(group => group.length > 1);
+}
+
 function listRepeatedLines(lines, getKey) {
-  return [...groupBy(lines, getKey).values()].filter(group => group.length > 1).flat();
+  return listRepeatedGroups(lines, getKey).flat();
 }
 
-function getPaymentKey({ kind, refundType, date, amount }) {
-  return `${kind}|${refundType}|${date}|${amount}`;
+function getItemKey({ amount, description }) {
+  return `${amount}|${normaliseName(description)}`;
 }
 
-function isRoutineItem(itemLines) {
-  return (
-    itemLines.length >= ROUTINE_ITEM_MIN_COUNT && itemLines[0].amount <= ROUTINE_ITEM_MAX_CENTS
+function isTyped(transaction) {
+  return !transaction.importId;
+}
+
+function omitRoutineItems(duplicates, transactions) {
+  const smallAmounts = new Set(
+    duplicates.map(line => line.amount).filter(amount => amount <= ROUTINE_ITEM_MAX_CENTS),
   );
-}
-
-/** Lines without a description are not compared, because quick entries share a default date. */
-function listTypedDuplicates(typedLines) {
   const linesByItem = groupBy(
-    typedLines.filter(line => line.description),
-    line => `${line.amount}|${normaliseName(line.description)}`,
+    transactions.filter(line => smallAmounts.has(line.amount)),
+    getItemKey,
   );
-  return [...linesByItem.values()]
-    .filter(itemLines => itemLines.length > 1 && !isRoutineItem(itemLines))
-    .flatMap(itemLines => listRepeatedLines(itemLines, getPaymentKey));
-}
-
-/** A bank words a payment differently from the user, so descriptions are not compared. */
-function listTypedAndImportedDuplicates(transactions) {
-  return [...groupBy(transactions, getPaymentKey).values()]
-    .filter(group => group.some(line => line.importId) && group.some(line => !line.importId))
-    .flat();
+  return duplicates.filter(
+    line => (linesByItem.get(getItemKey(line))?.length ?? 0) < ROUTINE_ITEM_MIN_COUNT,
+  );
 }
 
 /** Identical imported rows are separate payments, because an import never adds a row twice. */
 function listDuplicateTransactions(transactions) {
-  // Grouping by a number first avoids building a string key for most lines.
-  const candidates = [...groupBy(transactions, line => line.amount).values()]
-    .filter(group => group.length > 1 && group.some(line => !line.importId))
-    .flat();
-  const typedDuplicates = listTypedDuplicates(candidates.filter(line => !line.importId));
-  return [...new Set(typedDuplicates.concat(listTypedAndImportedDuplicates(candidates)))];
+  // Grouping one field at a time avoids building a string key for most lines.
+  const matchingGroups = listRepeatedGroups(transactions, line => line.amount)
+    .flatMap(group => listRepeatedGroups(group, line => line.date))
+    .flatMap(group => listRepeatedGroups(group, line => `${line.kind}|${line.refundType}`))
+    .filter(group => group.some(isTyped));
+  // A bank words a payment differently from the user, so descriptions are not compared.
+  const importedDuplicates = matchingGroups.filter(group => !group.every(isTyped)).flat();
+  // Quick entries share a default date, so lines without a description are not compared.
+  const typedDuplicates = matchingGroups
+    .filter(group => group.every(isTyped))
+    .map(group => group.filter(line => line.description))
+    .flatMap(group => listRepeatedLines(group, getItemKey));
+  return importedDuplicates.concat(omitRoutineItems(typedDuplicates, transactions));
 }
 
 function listDuplicatePayRuns(payRuns) {
