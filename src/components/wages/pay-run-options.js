@@ -1,0 +1,53 @@
+export const FREQUENCY_OPTIONS = [
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'fortnightly', label: 'Fortnightly' },
+  { value: 'monthly', label: 'Monthly' },
+];
+
+export const PAYEE_OPTIONS = [
+  { value: 'resident', label: 'Australian resident', hint: 'As on their TFN declaration.' },
+  {
+    value: 'foreignResident',
+    label: 'Foreign resident',
+    shortLabel: 'Foreign resident',
+    hint: 'Foreign residents don’t get the tax-free threshold.',
+  },
+  {
+    value: 'noTfnResident',
+    label: 'Resident, no TFN',
+    shortLabel: 'No TFN',
+    hint: 'Without a tax file number, you withhold at the top rate.',
+  },
+  {
+    value: 'noTfnForeignResident',
+    label: 'Foreign resident, no TFN',
+    shortLabel: 'Foreign, no TFN',
+    hint: 'Without a tax file number, you withhold at the top rate.',
+  },
+  {
+    value: 'other',
+    label: 'Another tax table',
+    shortLabel: 'Other table',
+    hint: 'Such as working holiday makers. You enter the tax withheld.',
+  },
+];
+
+export function getFrequencyLabel(frequency) {
+  return FREQUENCY_OPTIONS.find(({ value }) => value === frequency).label;
+}
+
+export function getPayeeOption(payeeType) {
+  return PAYEE_OPTIONS.find(({ value }) => value === payeeType);
+}
+
+/** Formats the settings that select a pay's tax table: `Weekly · Threshold · Study loan`. */
+export function formatPaySettings({ frequency, payeeType, taxFreeThreshold, hasStudyLoan }) {
+  const thresholdText = taxFreeThreshold ? 'Threshold' : 'No threshold';
+  return [
+    getFrequencyLabel(frequency),
+    getPayeeOption(payeeType).shortLabel ?? thresholdText,
+    hasStudyLoan && 'Study loan',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
