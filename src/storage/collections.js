@@ -14,5 +14,6 @@ export function getImportRuleCollection(businessId) {
 /** Returns `{ recordType, businessId, periodId }`. An id that the name lacks is undefined. */
 export function parseCollection(collection) {
   const [recordType, ...ownerIds] = collection.split('/');
-  return { recordType, businessId: ownerIds.at(-1), periodId: ownerIds.at(-2) };
+  const [businessId, periodId] = ownerIds.reverse();
+  return { recordType, businessId, periodId };
 }

@@ -1,10 +1,8 @@
 import { AppError } from '../lib/app-error';
 import { LINE_TYPES } from '../lib/schemas/line-fields';
-import { settingsRecordSchema } from '../lib/schemas/record-schemas';
 import { getLineCollection, parseCollection } from './collections';
 import { createPeriodChange } from './record-changes';
-
-const DEFAULT_SETTINGS = settingsRecordSchema.parse({});
+import { dropDeletedOwners, filterIds, INITIAL_STATE, readStateFields } from './record-state';
 
 function getRecord(records, id, recordName) {
   const record = records.find(candidate => candidate.id === id);
@@ -15,59 +13,12 @@ function getRecord(records, id, recordName) {
   return record;
 }
 
-/** Returns `valuesById` itself when every id is kept. */
-function filterIds(valuesById, isIdKept) {
-  return Object.keys(valuesById).every(isIdKept)
-    ? valuesById
-    : Object.fromEntries(Object.entries(valuesById).filter(([id]) => isIdKept(id)));
-}
-
-function dropDeletedOwners(state) {
-  return {
-    ...state,
-    linesByPeriodId: filterIds(state.linesByPeriodId, periodId =>
-      state.periods.some(period => period.id === periodId),
-    ),
-    importRulesByBusinessId: filterIds(state.importRulesByBusinessId, businessId =>
-      state.businesses.some(business => business.id === businessId),
-    ),
-  };
-}
-
-/** Returns the fields of `state` that mirror `collection`; none when it is not loaded. */
-async function readStateFields(storage, state, collection) {
-  const { recordType, businessId, periodId } = parseCollection(collection);
-  if (recordType === 'settings') {
-    const [{ id, ...settings } = {}] = await storage.getAll(collection);
-    return { settings: { ...DEFAULT_SETTINGS, ...settings } };
-  }
-  if (recordType === 'businesses' || recordType === 'periods') {
-    return { [recordType]: await storage.getAll(collection) };
-  }
-  if (recordType === 'importRules' && state.importRulesByBusinessId[businessId]) {
-    const rules = await storage.getAll(collection);
-    return { importRulesByBusinessId: { ...state.importRulesByBusinessId, [businessId]: rules } };
-  }
-  if (state.linesByPeriodId[periodId]) {
-    const records = await storage.getAll(collection);
-    const lines = { ...state.linesByPeriodId[periodId], [recordType]: records };
-    return { linesByPeriodId: { ...state.linesByPeriodId, [periodId]: lines } };
-  }
-  return {};
-}
-
 /** Holds the state that screens render, which mirrors what `storage` has committed. */
 export function createRecordStore(storage) {
   const listeners = new Set();
   const cachedLineCollections = new Set();
   const referenceCountsByPeriodId = new Map();
-  let state = {
-    settings: DEFAULT_SETTINGS,
-    businesses: [],
-    periods: [],
-    linesByPeriodId: {},
-    importRulesByBusinessId: {},
-  };
+  let state = INITIAL_STATE;
 
   const getPeriod = periodId => getRecord(state.periods, periodId, 'period');
   const isPeriodReferenced = periodId => referenceCountsByPeriodId.get(periodId) > 0;
@@ -100,18 +51,23 @@ export function createRecordStore(storage) {
     await refreshState(collections);
   }
 
-  /** When lines have been lost, also marks the period as damaged and corrects its totals. */
-  async function readLines(periodId) {
-    if (state.linesByPeriodId[periodId]) {
-      return state.linesByPeriodId[periodId];
-    }
-    const period = getPeriod(periodId);
+  async function readStoredLines(period) {
     const lines = {};
     for (const lineType of LINE_TYPES) {
       const collection = getLineCollection(lineType, period);
       cachedLineCollections.add(collection);
       lines[lineType] = await storage.getAll(collection);
     }
+    return lines;
+  }
+
+  /** When lines have been lost, also marks the period as damaged and corrects its totals. */
+  async function readLines(periodId) {
+    if (state.linesByPeriodId[periodId]) {
+      return state.linesByPeriodId[periodId];
+    }
+    const period = getPeriod(periodId);
+    const lines = await readStoredLines(period);
     const { lineCounts } = period.lineTotals;
     if (LINE_TYPES.some(lineType => lines[lineType].length !== lineCounts[lineType])) {
       await commitChanges([createPeriodChange({ ...period, hasDamagedRecords: true }, lines)]);
@@ -151,6 +107,7 @@ export function createRecordStore(storage) {
     updateState,
     refreshState,
     commitChanges,
+    readStoredLines,
     readLines,
     readPeriodRecords,
     changeReferenceCount,

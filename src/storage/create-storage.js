@@ -119,7 +119,8 @@ export function createStorage(
     commitChanges,
     clearAll,
     listCollections: () => runWhenOpen(() => pageStore.listCollections()),
-    hasDamage: () => runWhenOpen(() => pageStore.hasLostKeys || hasQuarantinedPages(pageStore)),
+    hasLostKeys: () => runWhenOpen(() => pageStore.hasLostKeys),
+    hasQuarantinedPages: () => runWhenOpen(() => hasQuarantinedPages(pageStore)),
     readQuarantinedText: () => runWhenOpen(() => readQuarantinedText(pageStore)),
     evictCollection: collection => pagesByCollection.delete(collection),
   };

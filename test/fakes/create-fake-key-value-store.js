@@ -100,7 +100,8 @@ export function createFakeKeyValueStore({
       if (pairs.length === 0) {
         throw new Error('Expected array of key-value pairs as first argument to multiSet');
       }
-      pairs.forEach(([key, value]) => writeValue(key, value));
+      // iOS attempts every pair and then reports the first error.
+      await Promise.all(pairs.map(async ([key, value]) => writeValue(key, value)));
     },
     async getAllKeys() {
       startRead();

@@ -1,5 +1,8 @@
 import { AppError } from '../../lib/app-error';
 
+/** Limits the text that one native call copies, which matters when restoring a large backup. */
+const MAX_BATCH_ENTRY_COUNT = 50;
+
 export function createRestartError(technicalMessage) {
   return new AppError(
     'restartRequired',
@@ -39,21 +42,25 @@ export function createGuardedStore(keyValueStore) {
     });
   }
 
+  function retryFailedReads() {
+    return readValues([...failedKeys]);
+  }
+
   async function listKeys() {
-    await readValues([...failedKeys]);
+    await retryFailedReads();
     return keyValueStore.getAllKeys();
   }
 
   async function writeEntries(entries) {
-    if (entries.length > 0) {
-      await readValues([...failedKeys]);
-      await keyValueStore.multiSet(entries);
+    await retryFailedReads();
+    for (let index = 0; index < entries.length; index += MAX_BATCH_ENTRY_COUNT) {
+      await keyValueStore.multiSet(entries.slice(index, index + MAX_BATCH_ENTRY_COUNT));
     }
   }
 
   async function removeKeys(keys) {
     if (keys.length > 0) {
-      await readValues([...failedKeys]);
+      await retryFailedReads();
       await keyValueStore.multiRemove(keys);
     }
   }

@@ -25,7 +25,11 @@ export async function openPageStore(store, formatVersion) {
     MANIFEST_KEYS.filter(key => storedKeys.includes(key)),
   );
   const storedManifest = findIntactManifest(manifestTexts, formatVersion);
-  const keyIndex = createKeyIndex(pageKeys);
+
+  // Start-up reads only root collections, so the other keys are indexed on first use.
+  const rootKeyIndex = createKeyIndex(pageKeys.filter(key => !key.includes('/')));
+  let fullKeyIndex = null;
+  const getKeyIndex = () => (fullKeyIndex ??= createKeyIndex(pageKeys));
 
   let manifest = storedManifest ?? rebuildManifest(pageKeys, formatVersion);
   let isManifestDurable = storedManifest !== null && manifestTexts[0] === manifestTexts[1];
@@ -49,7 +53,7 @@ export async function openPageStore(store, formatVersion) {
   async function removeVersions(versions) {
     const keys = versions.map(version => version.key);
     await store.removeKeys(keys);
-    keyIndex.deleteKeys(keys);
+    getKeyIndex().deleteKeys(keys);
   }
 
   /**
@@ -60,7 +64,7 @@ export async function openPageStore(store, formatVersion) {
     if (!isManifestDurable) {
       await writeManifest(manifest);
     }
-    const unusedVersions = keyIndex.listUnusedVersions(manifest.commitNumber);
+    const unusedVersions = getKeyIndex().listUnusedVersions(manifest.commitNumber);
     await removeVersions(
       unusedVersions.filter(version => version.commitNumber > manifest.commitNumber),
     );
@@ -68,10 +72,10 @@ export async function openPageStore(store, formatVersion) {
 
   /** A tombstone is removed after the page that it hides, or that page would reappear. */
   async function collectGarbage() {
-    const unusedVersions = keyIndex.listUnusedVersions(manifest.commitNumber);
+    const unusedVersions = getKeyIndex().listUnusedVersions(manifest.commitNumber);
     await removeVersions(unusedVersions.filter(version => !version.isTombstone));
     await removeVersions(unusedVersions.filter(version => version.isTombstone));
-    keyIndex.markClean();
+    getKeyIndex().markClean();
   }
 
   /** Commits `[{ collection, position, text }]`. A null `text` deletes the page. */
@@ -84,9 +88,9 @@ export async function openPageStore(store, formatVersion) {
       formatPageKey({ collection, position, commitNumber, isTombstone: text === null }),
       text ?? '[]',
     ]);
-    keyIndex.addKeys(entries.map(([key]) => key));
+    getKeyIndex().addKeys(entries.map(([key]) => key));
     lastAttemptedCommitNumber = commitNumber;
-    const pageCount = keyIndex.countPages(commitNumber);
+    const pageCount = getKeyIndex().countPages(commitNumber);
 
     // The next commit repeats a rollback or garbage collection that fails here.
     try {
@@ -100,6 +104,7 @@ export async function openPageStore(store, formatVersion) {
   }
 
   function listPages(collection) {
+    const keyIndex = collection.includes('/') ? getKeyIndex() : (fullKeyIndex ?? rootKeyIndex);
     return keyIndex.listPages(collection, manifest.commitNumber);
   }
 
@@ -110,10 +115,16 @@ export async function openPageStore(store, formatVersion) {
     return pages.map(({ position }, index) => ({ position, text: texts[index] }));
   }
 
+  const hasLostManifest = storedManifest === null && pageKeys.length > 0;
+  // Comparing the key count first spares a normal start-up from parsing every key.
+  const hasLostPages =
+    pageKeys.length !== manifest.pageCount &&
+    getKeyIndex().countPages(manifest.commitNumber) < manifest.pageCount;
+
   return {
     storedFormatVersion: manifest.formatVersion,
-    hasLostKeys: storedManifest ? pageKeys.length < manifest.pageCount : pageKeys.length > 0,
-    listCollections: () => keyIndex.listCollections(manifest.commitNumber),
+    hasLostKeys: hasLostManifest || hasLostPages,
+    listCollections: () => getKeyIndex().listCollections(manifest.commitNumber),
     listPositions: collection => listPages(collection).map(page => page.position),
     readPages,
     commitPages,

@@ -3,7 +3,7 @@ export const QUARANTINE_COLLECTION = 'quarantine';
 
 /** Moves `damagedPages` (`[{ position, text }]`) out of `collection` in one commit. */
 export function quarantinePages(pageStore, collection, damagedPages) {
-  const firstPosition = (pageStore.listPositions(QUARANTINE_COLLECTION).at(-1) ?? -1) + 1;
+  const firstPosition = Math.max(-1, ...pageStore.listPositions(QUARANTINE_COLLECTION)) + 1;
   return pageStore.commitPages(
     damagedPages.flatMap(({ position, text }, index) => [
       {

@@ -20,7 +20,7 @@ function appendRecords(pages, records) {
   const nextPages = [...pages];
   let startIndex = 0;
   while (startIndex < records.length) {
-    const lastPage = nextPages.at(-1);
+    const lastPage = nextPages[nextPages.length - 1];
     const page =
       lastPage?.records.length < MAX_PAGE_RECORD_COUNT
         ? nextPages.pop()

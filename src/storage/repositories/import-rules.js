@@ -27,7 +27,9 @@ export async function planRuleEdit(context, businessId, { inputs, removedIds = [
     context.createId,
   );
   const collection = getImportRuleCollection(businessId);
-  return { ...edit, changes: [{ collection, records: edit.savedRecords, removedIds }] };
+  const isEmpty = inputs.length === 0 && removedIds.length === 0;
+  const changes = isEmpty ? [] : [{ collection, records: edit.savedRecords, removedIds }];
+  return { ...edit, changes };
 }
 
 export async function loadImportRules(context, businessId) {

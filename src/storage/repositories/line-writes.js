@@ -1,4 +1,4 @@
-import { getRangeForDate, isDateInRange } from '../../lib/period-dates';
+import { isDateInRange } from '../../lib/period-dates';
 import { deriveLine } from '../../lib/tax/derive-line';
 import { getLineCollection } from '../collections';
 import {
@@ -6,12 +6,11 @@ import {
   assertLineCount,
   assertUniqueImportKeys,
   assertValidLine,
-  findOverlappingPeriod,
 } from '../invariants';
 import { createPeriodChange } from '../record-changes';
 import { planRuleEdit, readImportRules } from './import-rules';
 import { invertEdit, mergeRecords } from './merge-records';
-import { buildDraftPeriod } from './periods';
+import { buildDraftPeriod, findFreeRange } from './draft-periods';
 
 /** Returns the result of `mergeRecords` and the `changes` that store it with the new totals. */
 function planLineEdit({ rateTable, createId }, periodRecords, lineType, { inputs, removedIds }) {
@@ -87,11 +86,7 @@ function readRecordsForDate({ store, createId }, businessId, date) {
     return store.readPeriodRecords(storedPeriod.id);
   }
   const business = store.getBusiness(businessId);
-  const cycleRange = getRangeForDate(date, business.cycle);
-  // A business that once reported monthly may already have part of this quarter.
-  const range = findOverlappingPeriod({ businessId, ...cycleRange }, periods)
-    ? getRangeForDate(date, 'monthly')
-    : cycleRange;
+  const range = findFreeRange(business, date, periods);
   return { period: buildDraftPeriod(createId(), business, range, periods) };
 }
 

@@ -2,11 +2,24 @@ import { ROOT_COLLECTIONS } from '../collections';
 import { fillMissingFuelRates } from './missing-fuel-rates';
 import { rebuildLostOwners } from './rebuild-lost-owners';
 
+/** The collection of a lost key is unknown. Reading a period marks it when lines are missing. */
+async function markDamagedPeriods({ store }) {
+  for (const period of store.getState().periods) {
+    await store.readLines(period.id);
+    store.evictUnreferencedLines();
+  }
+}
+
 /** Loads the settings, businesses and periods. Lines are loaded when a period is opened. */
 export async function openRecords(context) {
-  await context.store.refreshState(ROOT_COLLECTIONS);
-  if (await context.storage.hasDamage()) {
+  const { storage, store } = context;
+  await store.refreshState(ROOT_COLLECTIONS);
+  const hasLostKeys = await storage.hasLostKeys();
+  if (hasLostKeys || (await storage.hasQuarantinedPages())) {
     await rebuildLostOwners(context);
+  }
+  if (hasLostKeys) {
+    await markDamagedPeriods(context);
   }
   await fillMissingFuelRates(context);
 }

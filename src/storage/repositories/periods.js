@@ -1,30 +1,11 @@
 import { periodRecordSchema } from '../../lib/schemas/record-schemas';
-import { carryForwardInstalment } from '../../lib/tax/instalments';
 import { assertDraftPeriod, assertPeriodRange, parseRecord } from '../invariants';
 import { createPeriodChange, listPeriodDeletionChanges } from '../record-changes';
+import { buildDraftPeriod } from './draft-periods';
+import { fillMissingFuelRates } from './missing-fuel-rates';
 
 /** These fields change no figure, so a finalised period accepts them. */
 const CHECKLIST_FIELDS = ['dismissedFindingIds', 'copiedLabels'];
-
-/** Returns a validated draft, without `lineTotals`, that has not been stored. */
-export function buildDraftPeriod(id, business, { startDate, endDate }, businessPeriods) {
-  const period = parseRecord(periodRecordSchema, {
-    id,
-    businessId: business.id,
-    startDate,
-    endDate,
-    status: 'draft',
-    finalisedAt: null,
-    gstBasis: business.gstBasis,
-    withholdingCycle: business.withholdingCycle,
-    ...carryForwardInstalment({ startDate, endDate }, businessPeriods),
-    hasDamagedRecords: false,
-    dismissedFindingIds: [],
-    copiedLabels: {},
-  });
-  assertPeriodRange(period, businessPeriods);
-  return period;
-}
 
 export async function createPeriod({ store, createId }, { businessId, ...range }) {
   const business = store.getBusiness(businessId);
@@ -66,8 +47,10 @@ export function finalisePeriod({ store, getNow }, periodId) {
   return writePeriodFields(store, periodId, { status: 'finalised', finalisedAt });
 }
 
-export function reopenPeriod({ store }, periodId) {
-  return writePeriodFields(store, periodId, { status: 'draft', finalisedAt: null });
+export async function reopenPeriod(context, periodId) {
+  await writePeriodFields(context.store, periodId, { status: 'draft', finalisedAt: null });
+  await fillMissingFuelRates(context);
+  return context.store.getPeriod(periodId);
 }
 
 export function acknowledgeDamage({ store }, periodId) {

@@ -6,6 +6,7 @@ import {
   openWithPeriod,
   readAllRecords,
   restartRepositories,
+  restoreText,
   RULE_INPUT,
   SALE_INPUT,
 } from './repository-setup';
@@ -31,8 +32,7 @@ const ACTIONS = {
   move: ({ moveLine }) =>
     moveLine(seed.periodId, 'transactions', { id: 'sale', date: '2027-01-04' }),
   'cascade delete': ({ deleteBusiness }) => deleteBusiness(seed.businessId),
-  restore: async ({ previewRestore, restoreBackup }) =>
-    restoreBackup(await previewRestore(seed.backupFile.text)),
+  restore: repositories => restoreText(repositories, seed.backupFile.text),
   'delete all': ({ deleteAllData }) => deleteAllData(),
 };
 

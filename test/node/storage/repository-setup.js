@@ -82,3 +82,7 @@ export function listKeys(keyValueStore, keyPart = '') {
   const keys = keyValueStore.listDurableEntries().map(([key]) => key);
   return keys.filter(key => key.includes(keyPart));
 }
+
+export async function restoreText(repositories, text) {
+  await repositories.restoreBackup(await repositories.previewRestore(text));
+}
