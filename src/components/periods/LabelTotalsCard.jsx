@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { getLabel } from '../../lib/bas-labels';
+import { formatCents } from '../../lib/money';
+import { summariseTotals } from '../../lib/tax/summary';
+import { sizes } from '../../theme/tokens';
+import { HeroCard, HeroFigure, HeroStats } from '../ui/HeroCard';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { LabelHelpSheet } from './LabelHelpSheet';
+
+function TotalsCard({ totals }) {
+  if (totals.length === 1) {
+    const [{ code, name, value }] = totals;
+    return (
+      <HeroCard title={`${code} · ${name}`}>
+        <HeroFigure value={value} />
+      </HeroCard>
+    );
+  }
+  const stats = totals.map(({ code, shortName, value }) => ({
+    label: `${code} ${shortName}`,
+    value,
+  }));
+  return (
+    <HeroCard>
+      <HeroStats stats={stats} />
+    </HeroCard>
+  );
+}
+
+/** A section's running totals, in cents, for the money labels `codes`. A tap explains each label. */
+export function LabelTotalsCard({ period, codes }) {
+  const navigation = useNavigation();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const { labels } = summariseTotals(period, period.lineTotals, { roundSummary: false });
+  const totals = codes.map(code => ({ ...getLabel(code), value: formatCents(labels[code]) }));
+  const openHelp = () => setIsHelpOpen(true);
+
+  function openWorking(code) {
+    setIsHelpOpen(false);
+    navigation.navigate('LabelWorking', { periodId: period.id, code });
+  }
+
+  return (
+    <View>
+      <Pressable accessible={false} tabIndex={-1} onPress={openHelp}>
+        <TotalsCard totals={totals} />
+      </Pressable>
+      <Touchable aria-label="What these labels mean" onPress={openHelp} style={styles.helpButton}>
+        <Icon source={Info} color="onGradient" size={17} />
+      </Touchable>
+      {isHelpOpen && (
+        <LabelHelpSheet
+          totals={totals}
+          onSelect={openWorking}
+          onDismiss={() => setIsHelpOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  helpButton: {
+    alignItems: 'flex-end',
+    height: sizes.touchTarget,
+    padding: 10,
+    position: 'absolute',
+    right: 0,
+    top: 0,
+    width: sizes.touchTarget,
+  },
+});
