@@ -20,18 +20,17 @@ function rebuildManifest(pageKeys, formatVersion) {
  */
 export async function openPageStore(store, formatVersion) {
   const storedKeys = await store.listKeys();
-  const pageKeys = storedKeys.filter(isPageKey);
-  const manifestTexts = await store.readValues(
-    MANIFEST_KEYS.filter(key => storedKeys.includes(key)),
-  );
+  const rootKeys = storedKeys.filter(key => !key.includes('/'));
+  const manifestKeys = MANIFEST_KEYS.filter(key => rootKeys.includes(key));
+  const manifestTexts = await store.readValues(manifestKeys);
   const storedManifest = findIntactManifest(manifestTexts, formatVersion);
 
   // Start-up reads only root collections, so the other keys are indexed on first use.
-  const rootKeyIndex = createKeyIndex(pageKeys.filter(key => !key.includes('/')));
+  const rootKeyIndex = createKeyIndex(rootKeys.filter(isPageKey));
   let fullKeyIndex = null;
-  const getKeyIndex = () => (fullKeyIndex ??= createKeyIndex(pageKeys));
+  const getKeyIndex = () => (fullKeyIndex ??= createKeyIndex(storedKeys.filter(isPageKey)));
 
-  let manifest = storedManifest ?? rebuildManifest(pageKeys, formatVersion);
+  let manifest = storedManifest ?? rebuildManifest(storedKeys.filter(isPageKey), formatVersion);
   let isManifestDurable = storedManifest !== null && manifestTexts[0] === manifestTexts[1];
   let lastAttemptedCommitNumber = manifest.commitNumber;
 
@@ -115,10 +114,10 @@ export async function openPageStore(store, formatVersion) {
     return pages.map(({ position }, index) => ({ position, text: texts[index] }));
   }
 
-  const hasLostManifest = storedManifest === null && pageKeys.length > 0;
+  const hasLostManifest = storedManifest === null && storedKeys.some(isPageKey);
   // Comparing the key count first spares a normal start-up from parsing every key.
   const hasLostPages =
-    pageKeys.length !== manifest.pageCount &&
+    storedKeys.length !== manifestKeys.length + manifest.pageCount &&
     getKeyIndex().countPages(manifest.commitNumber) < manifest.pageCount;
 
   return {

@@ -1,3 +1,4 @@
+import { getGroupKey } from '../../lib/import/import-rules';
 import { importRuleRecordSchema } from '../../lib/schemas/record-schemas';
 import { getImportRuleCollection } from '../collections';
 import { parseRecord } from '../invariants';
@@ -5,7 +6,7 @@ import { mergeRecords } from './merge-records';
 
 /** A business has at most one rule for each key. */
 export function getRuleKey({ direction, payeeKey }) {
-  return `${direction}:${payeeKey}`;
+  return getGroupKey(direction, payeeKey);
 }
 
 export function readImportRules({ storage }, businessId) {
