@@ -1,3 +1,4 @@
+import { sumBy } from '../arrays';
 import { multiplyByRatio, scaleToInteger } from '../rounding';
 import { isRateEffective } from './rate-dates';
 
@@ -23,4 +24,10 @@ export function calculateFuelCredit(litres, centsPerLitre) {
 
 export function isFuelRateMissing(fuelEntry) {
   return fuelEntry.rateCentsPerLitre === null;
+}
+
+/** Adds litres as integers, so that the total has no floating-point error. */
+export function sumLitres(fuelEntries) {
+  const total = sumBy(fuelEntries, ({ litres }) => scaleToInteger(litres, LITRE_DECIMAL_PLACES));
+  return total / 10 ** LITRE_DECIMAL_PLACES;
 }

@@ -1,0 +1,32 @@
+import { formatCents } from '../../lib/money';
+import { ResultLine } from '../lines/ResultLine';
+import { formatFuelRate, formatLitres } from './fuel-options';
+
+function describeCredit({ litres, centsPerLitre, isDateRequired }) {
+  if (centsPerLitre === null) {
+    return isDateRequired ? 'Choose the date to see it' : 'Choose the fuel use to see it';
+  }
+  const rateText = formatFuelRate(centsPerLitre);
+  return litres === null ? `At ${rateText}` : `${formatLitres(litres)} × ${rateText}`;
+}
+
+/** `preview` comes from `previewFuelEntry`. */
+export function FuelResult({ preview }) {
+  const { isTableMissing, centsPerLitre, creditCents } = preview;
+  if (isTableMissing && centsPerLitre === null) {
+    return (
+      <ResultLine
+        tone="warning"
+        message="Rate unavailable. This saves with no credit until it has one."
+        value={formatCents(0)}
+      />
+    );
+  }
+  return (
+    <ResultLine
+      code="7D"
+      message={`Fuel tax credit\n${describeCredit(preview)}`}
+      value={creditCents === null ? null : formatCents(creditCents)}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import SquareMinus from 'lucide-react-native/icons/square-minus';
+import { memo, useCallback } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { formatDate } from '../../lib/dates';
+import { Field } from '../forms/Field';
+import { useChoiceField } from '../forms/use-choice-field';
+import { useErrorRefresh } from '../forms/use-error-refresh';
+import { Badge } from '../ui/Badge';
+import { RowCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+const ICON_BY_STATUS = { selected: SquareCheck, skipped: Square, existing: SquareMinus };
+
+function PayDateRow({ date, status, onToggle }) {
+  const title = formatDate(date, 'weekday');
+  const isSelected = status === 'selected';
+  const isExisting = status === 'existing';
+  return (
+    <ListRow
+      role="checkbox"
+      aria-label={isExisting ? `${title}, already entered` : title}
+      aria-checked={isSelected}
+      disabled={isExisting}
+      leading={
+        <Icon
+          source={ICON_BY_STATUS[status]}
+          color={isSelected ? 'primary' : 'secondaryText'}
+          size={22}
+        />
+      }
+      title={title}
+      titleColor={isSelected ? 'text' : 'secondaryText'}
+      trailing={
+        !isSelected && <Badge label={isExisting ? 'Already entered' : 'Left out'} tone="neutral" />
+      }
+      onPress={() => onToggle(date)}
+    />
+  );
+}
+
+const MemoisedPayDateRow = memo(PayDateRow);
+
+/** A checkbox for each of `plannedDates`, from `planPayDates`. It edits the field `skippedDates`. */
+export function PayDatesField({ plannedDates }) {
+  const { getValues, setValue } = useFormContext();
+  const { fieldRef, error } = useChoiceField({ name: 'skippedDates' });
+  useErrorRefresh('skippedDates');
+  const toggleDate = useCallback(
+    date => {
+      const skippedDates = getValues('skippedDates');
+      const nextDates = skippedDates.includes(date)
+        ? skippedDates.filter(skippedDate => skippedDate !== date)
+        : [...skippedDates, date];
+      setValue('skippedDates', nextDates, { shouldDirty: true });
+    },
+    [getValues, setValue],
+  );
+  const hint =
+    plannedDates.length > 0
+      ? 'Untick a date with no pay, or a different one.'
+      : 'Choose the first pay date to see them.';
+
+  return (
+    <>
+      <Field ref={fieldRef} label="Pay dates" hint={hint} error={error} />
+      {plannedDates.length > 0 && (
+        <RowCard>
+          {plannedDates.map(({ date, status }) => (
+            <MemoisedPayDateRow key={date} date={date} status={status} onToggle={toggleDate} />
+          ))}
+        </RowCard>
+      )}
+    </>
+  );
+}
