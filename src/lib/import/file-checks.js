@@ -4,6 +4,7 @@ import { formatNumber } from '../decimal';
 const MAX_FILE_MEGABYTES = 10;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 const MAX_ROW_COUNT = 20_000;
+const MAX_LINE_LENGTH = 10_000;
 const SIGNATURE_LENGTH = 1024;
 
 const EXPORT_ADVICE = 'In your bank’s app or website, export the transactions as CSV.';
@@ -38,7 +39,7 @@ const UNSUPPORTED_FORMATS = [
   {
     code: 'notCsvFile',
     extension: /\.(jpe?g|png|heic|docx?|zip|html?|json)$/i,
-    signature: /\0|^\s*(<[!?a-z]|\{\s*")/i,
+    signature: /\0[^\0]*\0|^\s*(<[!?a-z]|\{\s*")/i,
     userMessage: `This isn’t a CSV file. ${EXPORT_ADVICE}`,
   },
 ];
@@ -74,6 +75,17 @@ export function checkStatementText(text) {
   checkSize(text.length);
   if (!/[^\s,;|"]/.test(text)) {
     throw new AppError('emptyFile', 'text has no cells', `This file is empty. ${EXPORT_ADVICE}`);
+  }
+}
+
+export function checkLineLengths(lines) {
+  const index = lines.findIndex(line => line.length > MAX_LINE_LENGTH);
+  if (index >= 0) {
+    throw new AppError(
+      'lineTooLong',
+      `line length must be at most ${MAX_LINE_LENGTH}, received ${lines[index].length}`,
+      `Line ${index + 1} is far too long for a bank statement. ${EXPORT_ADVICE}`,
+    );
   }
 }
 

@@ -61,16 +61,14 @@ export function getPayeeKey(description) {
   return (key || getUnnamedKey(text)).slice(0, MAX_KEY_LENGTH);
 }
 
+export function isAccountPayee(payeeKey) {
+  return COUNTERPARTY_ACCOUNT.test(payeeKey);
+}
+
 /** Whether a key such as `deposit` could be anyone's, having neither a name nor an account. */
 export function isAnonymousPayee(payeeKey) {
   const hasName = payeeKey !== EMPTY_KEY && payeeKey.replace(PREFIXES, '') !== '';
-  return !hasName && !COUNTERPARTY_ACCOUNT.test(payeeKey);
-}
-
-/** Returns a cache key shared by descriptions that differ only in dates and reference numbers. */
-export function maskReferences(description) {
-  const hasAccount = COUNTERPARTY_ACCOUNT.test(description.toLowerCase());
-  return hasAccount ? description : description.replace(/\d\d[\d/]+/g, '000');
+  return !hasName && !isAccountPayee(payeeKey);
 }
 
 /** Returns the display name of a payee key: `bp northmead` gives `BP Northmead`. */

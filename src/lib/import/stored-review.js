@@ -1,17 +1,30 @@
 import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answer';
 import { indexRules } from './import-rules';
 import { listPayeeGroups } from './payee-groups';
+import { getPayeeKey } from './payees';
 
-/** `retainedIds` is a Set of lines to keep although they are answered, so they can be adjusted. */
-function listReviewLines({ transactions, retainedIds }) {
-  return transactions.filter(
-    ({ id, importKey, needsReview }) => importKey && (needsReview || retainedIds?.has(id)),
-  );
+/** A line that needs review but has no import key uses its id, so that it can still be answered. */
+function listImportedLines(transactions) {
+  return transactions
+    .filter(({ importKey, needsReview }) => importKey || needsReview)
+    .map(line =>
+      line.importKey
+        ? line
+        : { ...line, importKey: line.id, payeeKey: line.payeeKey ?? getPayeeKey(line.description) },
+    );
 }
 
-/** Groups the stored lines that need review. `review` is { transactions, rules, retainedIds? }. */
-export function listReviewGroups(review) {
-  return listPayeeGroups(listReviewLines(review), { rulesByGroupKey: indexRules(review.rules) });
+function filterReviewLines(lines, retainedIds) {
+  return lines.filter(({ id, needsReview }) => needsReview || retainedIds?.has(id));
+}
+
+/**
+ * Groups the stored lines that need review. `retainedIds` is an optional Set of lines to list
+ * although they are answered, so that a category can be followed by its business use.
+ */
+export function listReviewGroups({ transactions, rules, retainedIds }) {
+  const lines = filterReviewLines(listImportedLines(transactions), retainedIds);
+  return listPayeeGroups(lines, { rulesByGroupKey: indexRules(rules) });
 }
 
 function answerLines(state, candidates, target, answer) {
@@ -30,14 +43,15 @@ function answerLines(state, candidates, target, answer) {
  * transactions. `target` and `answer` are as for `answerImportPlan`; leaving a line out deletes it.
  */
 export function answerStoredLines(review, target, answer) {
-  const importedLines = review.transactions.filter(({ importKey }) => importKey);
+  const importedLines = listImportedLines(review.transactions);
   const state = {
     transactions: importedLines,
     period: review.period,
     rateTable: review.rateTable,
     rulesByGroupKey: indexRules(review.rules),
   };
-  const { transactions, rules } = answerLines(state, listReviewLines(review), target, answer);
+  const candidates = filterReviewLines(importedLines, review.retainedIds);
+  const { transactions, rules } = answerLines(state, candidates, target, answer);
   const storedLines = new Set(importedLines);
   const keptIds = new Set(transactions.map(({ id }) => id));
   return {

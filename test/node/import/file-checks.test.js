@@ -21,6 +21,7 @@ test.each([
   ['noUsableRows', 'no transactions', HEADER],
   ['noUsableRows', 'No column of dates', 'Dear customer\nThank you for banking with us'],
   ['noUsableRows', 'not in Australian dollars', `Date,Description,Amount (USD)\n${LINE}`],
+  ['lineTooLong', 'Line 2', HEADER + '1,'.repeat(30_000)],
   ['fileTooLarge', '10 MB', 'x'.repeat(10 * 1024 * 1024 + 1)],
   ['tooManyRows', '20,000 rows', HEADER + LINE.repeat(20_001)],
 ])('refuses text as %s with a message that says "%s"', (code, messagePart, text) => {

@@ -5,7 +5,12 @@ import { parseStatement } from '../../../src/lib/import/parse-statement';
 import expectedRowsByFileName from '../../fixtures/statements/expected-rows.json';
 import { readSample, SAMPLE_FILE_NAMES } from './statement-samples';
 
-const TITLE_ROWS = [['Transactions, October to December'], ['Account', '062000 12345678'], []];
+const TITLE_ROWS = [
+  ['Transactions, October to December'],
+  ['Account', '062000 12345678'],
+  ['Source', 'Online banking'],
+  [],
+];
 
 const VARIANTS = {
   semicolons: records => Papa.unparse(records, { delimiter: ';' }),

@@ -89,3 +89,18 @@ test('a row with both a debit and a credit is skipped', () => {
 
   expect(statement.skippedRows).toMatchObject([{ lineNumber: 3, code: 'unclearDirection' }]);
 });
+
+test('descriptions of several lines stay whole throughout a long file', () => {
+  const records = Array(200).fill('01/10/2026,"Numbat\nSydney\nNSW",-10.00');
+
+  const statement = parseLines(HEADER, ...records, 'soon,Galah,-5.50');
+
+  expect(statement.rows).toHaveLength(200);
+  expect(statement.skippedRows).toMatchObject([{ lineNumber: 602 }]);
+});
+
+test('an unclosed quote in a long file costs only its own line', () => {
+  const statement = parseLines(HEADER, '02/10/2026,"Galah,-5.50', ...Array(200).fill(VALID_LINE));
+
+  expect(statement.rows).toHaveLength(200);
+});

@@ -57,3 +57,10 @@ test.each([0, 23])('a UTC timestamp at local hour %i gives the local date', hour
 
   expect(createDateParser('dayFirst')(timestamp)).toBe('2026-10-01');
 });
+
+test('a timestamp with an overseas offset gives the local date', () => {
+  const sevenHoursEarlier = new Date(new Date(2026, 9, 1, 0, 30).getTime() - 7 * 3_600_000);
+  const timestamp = sevenHoursEarlier.toISOString().replace('Z', '-07:00');
+
+  expect(createDateParser('dayFirst')(timestamp)).toBe('2026-10-01');
+});

@@ -82,3 +82,12 @@ test('a refund that the user moved to an earlier period stays there', () => {
 
   expect(inputs).toMatchObject([{ refundType: 'priorPeriod', reviewReasons: [] }]);
 });
+
+test('a line without an import key can be answered', () => {
+  const line = buildSale({ reviewReasons: ['invoiceDate'] });
+  const review = { ...buildReview([]), transactions: [line] };
+
+  expect(answerLargestReviewGroup(review, { type: 'invoiceDate' }).inputs).toMatchObject([
+    { id: line.id, reviewReasons: [] },
+  ]);
+});

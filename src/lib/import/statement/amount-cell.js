@@ -1,5 +1,6 @@
 import { parseAmount } from '../../money';
 
+const MAX_AMOUNT_LENGTH = 32;
 const PLAIN_AMOUNT = /^[+-]?\d+\.\d\d$/;
 const NEGATIVE_MARKS = [
   /^(\D*)[-−–—](.*)$/, // -$30.00 and $-30.00
@@ -24,6 +25,9 @@ const MONEY_OUT_INDICATOR =
 export function parseAmountCell(cell) {
   if (PLAIN_AMOUNT.test(cell)) {
     return Number(cell.replace('.', ''));
+  }
+  if (cell.length > MAX_AMOUNT_LENGTH) {
+    return null;
   }
   for (const pattern of NEGATIVE_MARKS) {
     const match = pattern.exec(cell);

@@ -41,6 +41,6 @@ export function checkBalance(balanceEntries) {
     return { status: 'unavailable', message: null, matchCount };
   }
   return sign === 1
-    ? { status: 'verified', message: 'Rows add up to the closing balance', matchCount }
+    ? { status: 'verified', message: 'Rows add up to the running balance', matchCount }
     : { status: 'reversed', message: 'Rows add up to the balance owing', matchCount };
 }

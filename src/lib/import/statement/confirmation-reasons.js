@@ -10,6 +10,7 @@ const MESSAGES = {
   dateOrder: 'The dates can be read in more than one way. Check the order of day, month and year.',
   amountColumn: 'More than one column could be the amount. Check that the right one is used.',
   unusedAmounts: 'A column of amounts is not used. Check whether it should be.',
+  unreadableAmounts: 'A column of amounts can’t be read. Check that the rows are right without it.',
   splitAmount: 'Some amounts seem to be split in two at a comma, like 1,250.00. Check them.',
   feeColumn: 'This file has a fee column. Check whether the fee still has to come off the amount.',
   excludesGst: 'These amounts seem to leave out GST. Check that each shows the full amount paid.',

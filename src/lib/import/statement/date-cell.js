@@ -7,6 +7,7 @@ const MONTH_NAMES =
 
 const TIME =
   /(?:^|T|\s)(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*([ap]m)?\s*(Z|UTC|GMT|A[CEW][DS]T)?\s*([+-]\d\d(?::?\d\d)?)?/i;
+const POSSIBLE_DATE = /^(?=.{6,60}$).*\d/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s,.]+/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
 const DATE_PATTERNS = [
@@ -54,21 +55,27 @@ function parseDateText(text, dateOrder) {
   return /^(19|20)/.test(date) && isIsoDate(date) ? date : null;
 }
 
-function isUtcTime([, , , , zone, offset], isUtcColumn) {
-  if (offset) {
-    return !/[1-9]/.test(offset);
+/** Returns a time's offset from UTC in minutes, or null when it is local or Australian. */
+function getForeignOffset([, , , , zone, offset], isUtcColumn) {
+  if (!offset) {
+    return (zone ? !/^A/i.test(zone) : isUtcColumn) ? 0 : null;
   }
-  return zone ? !/^A/i.test(zone) : isUtcColumn;
+  const digits = offset.replace(/\D/g, '');
+  const sign = offset.startsWith('-') ? -1 : 1;
+  const offsetMinutes = sign * (Number(digits.slice(0, 2)) * 60 + Number(digits.slice(2)));
+  const isAustralian = offsetMinutes >= 8 * 60 && offsetMinutes <= 11 * 60;
+  return isAustralian ? null : offsetMinutes;
 }
 
-function convertUtcToLocalDate(date, [, hours, minutes, meridiem]) {
+function convertToLocalDate(date, [, hours, minutes, meridiem], offsetMinutes) {
   const hour = meridiem ? (Number(hours) % 12) + (/p/i.test(meridiem) ? 12 : 0) : Number(hours);
-  return formatLocalDate(new Date(Date.parse(date) + (hour * 60 + Number(minutes)) * 60_000));
+  const utcMinutes = hour * 60 + Number(minutes) - offsetMinutes;
+  return formatLocalDate(new Date(Date.parse(date) + utcMinutes * 60_000));
 }
 
 /**
  * Returns a memoised function from a trimmed cell to its ISO date, or null when it is not a date.
- * A local timestamp keeps the date as written. A UTC one gives the date in the phone's time zone.
+ * An Australian timestamp keeps its date. One from another zone gives the date on the phone.
  */
 export function createDateParser(dateOrder, isUtcColumn = false) {
   const dateByText = new Map();
@@ -80,14 +87,14 @@ export function createDateParser(dateOrder, isUtcColumn = false) {
       date = parseDateText(text, dateOrder);
       dateByText.set(text, date);
     }
-    const isUtc = date !== null && timeMatch !== null && isUtcTime(timeMatch, isUtcColumn);
-    return isUtc ? convertUtcToLocalDate(date, timeMatch) : date;
+    const offsetMinutes = date && timeMatch && getForeignOffset(timeMatch, isUtcColumn);
+    return offsetMinutes === null ? date : convertToLocalDate(date, timeMatch, offsetMinutes);
   };
 }
 
 /** Whether a trimmed cell is a date in some order. A spreadsheet serial could be an amount. */
 export function isDateCell(cell) {
-  if (cell.length < 6 || SPREADSHEET_SERIAL.test(cell)) {
+  if (!POSSIBLE_DATE.test(cell) || SPREADSHEET_SERIAL.test(cell)) {
     return false;
   }
   const text = cell.replace(TIME, '').trim();

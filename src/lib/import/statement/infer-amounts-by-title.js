@@ -81,6 +81,13 @@ function inferColumnPair(debitProfiles, creditProfiles, { gstProfile, feeProfile
   };
 }
 
+/** Whether a column's title says money although most of its figures cannot be read as amounts. */
+export function hasUnreadableMoneyColumn(profiles) {
+  return filterByTitleRole(profiles, [...AMOUNT_ROLES, 'amountWithGst', 'fee', 'roundUp']).some(
+    ({ contentType, filledCells }) => contentType === 'text' && /\d/.test(filledCells[0]),
+  );
+}
+
 /** Returns { columns, ambiguities } for the money columns, or null when no title names an amount. */
 export function inferAmountsByTitle(profiles) {
   const numberProfiles = profiles.filter(hasAmounts);

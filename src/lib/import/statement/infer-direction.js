@@ -11,8 +11,8 @@ const MONEY_OUT_WORDS =
   /\b(purchase|direct debit|withdrawal|bpay|(transfer|payment) to|interest charge[ds]?)\b/i;
 const CHARGE_CARD_TITLE = /card\W?_?member/i;
 const CARD_TITLE = /card\W?(holder|number|no\b)|credit (card|limit)|\bcard\W*([,;|\t]|$)/im;
-const LEDGER_TITLE =
-  /\b(ledger(?! balance)|journal|jrnl|source|src|account code|gl (code|account)|contra)\b/i;
+const LEDGER_REPORT = /\b(ledger(?! balance)|journal)\b/i;
+const LEDGER_TITLE = /^(jrnl|source|src|account code|gl (code|account)|contra)$/i;
 
 const MIN_INDICATOR_RATIO = 0.6;
 /** Most rows of a card statement are charges; few bank accounts have this share of deposits. */
@@ -36,6 +36,10 @@ export function findIndicatorIndex(profiles, amountProfile) {
       signs.some((sign, index) => sign < 0 && amountProfile.amounts[index] > 0);
     return isIndicator && addsDirection;
   })?.index;
+}
+
+function isLedger(profiles, preambleText) {
+  return LEDGER_REPORT.test(preambleText) || profiles.some(({ title }) => LEDGER_TITLE.test(title));
 }
 
 function inferSignFromWording(description) {
@@ -68,7 +72,7 @@ function assessColumnPair({ profiles, preambleText }, columns, { wordingScore, b
   if (hasPlainTitles) {
     return { isReversed: false, ambiguity: isUndetermined ? 'direction' : null };
   }
-  if (LEDGER_TITLE.test(preambleText)) {
+  if (isLedger(profiles, preambleText)) {
     return { isReversed: wordingScore <= 0 && balanceStatus !== 'verified', ambiguity: 'ledger' };
   }
   if (balanceStatus === 'reversed') {
@@ -90,7 +94,7 @@ function assessSingleColumn({ profiles, preambleText }, columns, { wordingScore,
   }
   if (isExplicit) {
     const isContradicted =
-      wordingScore < 0 || balanceStatus === 'reversed' || LEDGER_TITLE.test(preambleText);
+      wordingScore < 0 || balanceStatus === 'reversed' || isLedger(profiles, preambleText);
     return { isReversed: false, ambiguity: isContradicted ? 'direction' : null };
   }
   if (CHARGE_CARD_TITLE.test(preambleText)) {

@@ -2,7 +2,7 @@ import { listAmountIndexes } from '../column-mapping';
 import { hasForeignCurrency, isAustralianCurrency, parseIndicatorCell } from './amount-cell';
 import { filterByTitleRole } from './column-profiles';
 import { inferAmountsByContent } from './infer-amounts-by-content';
-import { inferAmountsByTitle } from './infer-amounts-by-title';
+import { hasUnreadableMoneyColumn, inferAmountsByTitle } from './infer-amounts-by-title';
 import { inferDateColumn } from './infer-dates';
 import { findIndicatorIndex, inferDirection } from './infer-direction';
 
@@ -90,6 +90,9 @@ export function inferMapping(table) {
   const ambiguities = [...dates.ambiguities, ...amounts.ambiguities, ...direction.ambiguities];
   if (amountIndexes.some(index => hasSplitAmounts(profiles, index))) {
     ambiguities.push('splitAmount');
+  }
+  if (hasUnreadableMoneyColumn(profiles)) {
+    ambiguities.push('unreadableAmounts');
   }
   return { mapping: direction.mapping, ambiguities };
 }
