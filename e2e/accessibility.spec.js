@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { listScreens, openScreen } from './support/screen-catalogue';
+import { listScreens, openScreen, waitForAnimations } from './support/screen-catalogue';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
@@ -15,16 +15,15 @@ async function listViolations(page) {
     );
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test.describe(colorScheme, () => {
-    test.use({ colorScheme });
+for (const screen of listScreens()) {
+  test(`${screen.name} has no serious or critical axe violation`, async ({ page }) => {
+    await openScreen(page, screen);
+    const light = await listViolations(page);
 
-    for (const screen of listScreens()) {
-      test(`${screen.name} has no serious or critical axe violation`, async ({ page }) => {
-        await openScreen(page, screen);
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await waitForAnimations(page);
+    const dark = await listViolations(page);
 
-        expect(await listViolations(page)).toEqual([]);
-      });
-    }
+    expect({ light, dark }).toEqual({ light: [], dark: [] });
   });
 }
