@@ -1,16 +1,25 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { RowCard } from '../../components/ui/Card';
+import { GstChartCard } from '../../components/businesses/GstChartCard';
+import { NewPeriodButton } from '../../components/periods/NewPeriodButton';
+import { PeriodList } from '../../components/periods/PeriodList';
+import { ActionBar } from '../../components/ui/ActionBar';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useBusiness, useBusinessPeriods } from '../../contexts/RecordsContext';
-import { formatPeriodName } from '../../lib/period-dates';
+
+const CYCLE_NAMES = { quarterly: 'Quarterly', monthly: 'Monthly' };
+const BASIS_NAMES = { cash: 'Cash basis', accrual: 'Accrual basis' };
 
 export function BusinessDetailScreen({ navigation, route }) {
   const { businessId } = route.params;
   const business = useBusiness(businessId);
   const periods = useBusinessPeriods(businessId);
+  const hasPeriods = periods.length > 0;
+
+  const newPeriodButton = <NewPeriodButton businessId={businessId} />;
   const editButton = (
     <IconButton
       icon={Pencil}
@@ -20,18 +29,33 @@ export function BusinessDetailScreen({ navigation, route }) {
     />
   );
   return (
-    <Screen title={business.name} headerActions={editButton}>
-      <ScrollBody>
-        <RowCard>
-          {periods.map(period => (
-            <ListRow
-              key={period.id}
-              title={formatPeriodName(period)}
-              onPress={() => navigation.navigate('Workspace', { periodId: period.id })}
+    <Screen
+      title={business.name}
+      subtitle={`${CYCLE_NAMES[business.cycle]} · ${BASIS_NAMES[business.gstBasis]}`}
+      headerActions={editButton}
+      footer={hasPeriods && <ActionBar>{newPeriodButton}</ActionBar>}
+    >
+      {hasPeriods ? (
+        <PeriodList
+          periods={periods}
+          header={
+            <GstChartCard
+              periods={periods}
+              onCompare={() => navigation.navigate('Compare', { businessId })}
             />
-          ))}
-        </RowCard>
-      </ScrollBody>
+          }
+        />
+      ) : (
+        <ScrollBody>
+          <EmptyState
+            icon={CalendarPlus}
+            title="No periods yet"
+            message="A period holds the sales, purchases and wages for one BAS."
+          >
+            {newPeriodButton}
+          </EmptyState>
+        </ScrollBody>
+      )}
     </Screen>
   );
 }

@@ -1,45 +1,39 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Store from 'lucide-react-native/icons/store';
-import { Button } from '../../components/ui/Button';
-import { RowCard } from '../../components/ui/Card';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { ListRow } from '../../components/ui/ListRow';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { BusinessSearch } from '../../components/home/BusinessSearch';
+import { HomeOverview } from '../../components/home/HomeOverview';
+import { useBusinessOverviews } from '../../components/home/use-business-overviews';
+import { IconButton } from '../../components/ui/IconButton';
 import { Logo } from '../../components/ui/Logo';
-import { ScrollBody } from '../../components/ui/ScrollBody';
 import { TabScreen } from '../../components/ui/TabScreen';
-import { Tile } from '../../components/ui/Tile';
-import { useBusinesses } from '../../contexts/RecordsContext';
-import { getInitials } from '../../lib/text';
 
 export function HomeScreen({ navigation }) {
-  const businesses = useBusinesses();
+  const overviews = useBusinessOverviews();
+  const [isSearching, setIsSearching] = useState(false);
+  const hasBusinesses = overviews.length > 0;
+  if (isSearching && !hasBusinesses) {
+    setIsSearching(false);
+  }
+
+  const searchButton = hasBusinesses && (
+    <IconButton
+      icon={isSearching ? X : Search}
+      label={isSearching ? 'Close search' : 'Search businesses'}
+      hasBackground
+      onPress={() => setIsSearching(!isSearching)}
+    />
+  );
   return (
-    <TabScreen title="Tallyroo" leading={<Logo size={34} />}>
-      <ScrollBody>
-        {businesses.length === 0 && (
-          <EmptyState
-            icon={Store}
-            title="No businesses yet"
-            message={'Add your business to start a BAS.\nAll you need is its name.'}
-          >
-            <Button
-              label="Add business"
-              icon={Plus}
-              onPress={() => navigation.navigate('BusinessForm')}
-            />
-          </EmptyState>
-        )}
-        {businesses.map(({ id, name }) => (
-          <RowCard key={id}>
-            <ListRow
-              aria-label={name}
-              leading={<Tile text={getInitials(name)} />}
-              title={name}
-              onPress={() => navigation.navigate('BusinessDetail', { businessId: id })}
-            />
-          </RowCard>
-        ))}
-      </ScrollBody>
+    <TabScreen title="Tallyroo" leading={<Logo size={34} />} headerActions={searchButton}>
+      {isSearching ? (
+        <BusinessSearch overviews={overviews} />
+      ) : (
+        <HomeOverview
+          overviews={overviews}
+          onAddBusiness={() => navigation.navigate('BusinessForm')}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo } from 'react';
+import { useRateTable, useToday } from '../../contexts/ServicesContext';
+import { usePeriodSummary } from '../../contexts/use-period-summary';
+import { formatDate } from '../../lib/dates';
+import { describeDueDate } from '../../lib/due-date-text';
+import { describeNetAmount } from '../../lib/net-amount-text';
+import {
+  formatPeriodName,
+  formatShortPeriodName,
+  getQuarterNumber,
+  getRangeCycle,
+} from '../../lib/period-dates';
+import { calculateDueDate } from '../../lib/tax/due-dates';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Tile } from '../ui/Tile';
+import { getNetAmountProps } from './net-amount-props';
+import { getStatusBadge, StatusBadge } from './StatusBadge';
+
+function getTileText(period) {
+  return getRangeCycle(period) === 'monthly'
+    ? formatShortPeriodName(period)
+    : `Q${getQuarterNumber(period.startDate)}`;
+}
+
+export const PeriodRow = memo(function MemoisedPeriodRow({ period, onOpenMenu }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const dueDate = calculateDueDate(period, useRateTable());
+  const netAmount = describeNetAmount(usePeriodSummary(period));
+  const name = formatPeriodName(period);
+  const statusText = getStatusBadge(period).label;
+  return (
+    <ListRow
+      aria-label={[name, statusText, netAmount.fullText, describeDueDate(dueDate, today)].join(
+        ', ',
+      )}
+      leading={<Tile text={getTileText(period)} />}
+      title={name}
+      subtitleBadge={<StatusBadge period={period} />}
+      subtitle={`Due ${formatDate(dueDate, 'dayMonth')}`}
+      {...getNetAmountProps(netAmount)}
+      onPress={() => navigation.navigate('Workspace', { periodId: period.id })}
+      action={
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Options for ${name}`}
+          color="secondaryText"
+          onPress={() => onOpenMenu(period)}
+        />
+      }
+    />
+  );
+});

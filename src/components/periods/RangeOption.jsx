@@ -1,0 +1,72 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRateTable } from '../../contexts/ServicesContext';
+import { formatDate } from '../../lib/dates';
+import { formatPeriodName } from '../../lib/period-dates';
+import { calculateDueDate } from '../../lib/tax/due-dates';
+import { createStylesHook } from '../../theme/theme';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+/** Fits `September 2026` on one line at the default text size. */
+const MIN_WIDTH = 160;
+
+/** One quarter or month to choose. A taken one can be selected, so that the form can say why not. */
+export function RangeOption({ range, isSelected, isTaken, hasError, isDisabled, onPress }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const dueDate = calculateDueDate(range, useRateTable());
+  const name = formatPeriodName(range);
+  const caption = isTaken ? 'Already added' : `Due ${formatDate(dueDate)}`;
+  const selectedColor = hasError ? 'error' : 'primary';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${name}, ${caption}`}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[
+        styles.option,
+        { flexBasis: MIN_WIDTH * fontScale },
+        (isTaken || isDisabled) && styles.unavailable,
+        isSelected && (hasError ? styles.invalid : styles.selected),
+      ]}
+    >
+      <View style={styles.texts}>
+        <AppText variant="label" color={isTaken ? 'secondaryText' : 'text'}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {caption}
+        </AppText>
+      </View>
+      {isSelected && <Icon source={CircleCheck} color={selectedColor} />}
+      {!isSelected && !isTaken && !isDisabled && <Icon source={Circle} color="outline" />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    option: {
+      alignItems: 'center',
+      backgroundColor: colors.surface,
+      borderColor: colors.outline,
+      borderRadius: radii.field,
+      borderWidth: 1,
+      flexDirection: 'row',
+      flexGrow: 1,
+      flexShrink: 1,
+      paddingHorizontal: spacing.md,
+      paddingVertical: 10,
+    },
+    unavailable: { backgroundColor: colors.inset, borderColor: colors.divider },
+    selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
+    invalid: { backgroundColor: colors.errorContainer, borderColor: colors.error },
+    texts: { flex: 1 },
+  }),
+);

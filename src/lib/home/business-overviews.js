@@ -1,0 +1,74 @@
+import { normaliseAbn } from '../abn';
+import { groupBy } from '../arrays';
+import { compareDates } from '../dates';
+import { normaliseName } from '../text';
+import { compareStatements, findNextStatement } from './next-statement';
+
+/** Phone keyboards type either apostrophe, and people search without it. */
+function toSearchText(text) {
+  return normaliseName(text).replace(/['’]/g, '');
+}
+
+function buildOverview(business, periods, calendar) {
+  const [latestPeriod = null, ...earlierPeriods] = [...periods].sort((first, second) =>
+    compareDates(second.startDate, first.startDate),
+  );
+  const nextStatement = findNextStatement(business, periods, calendar);
+  return {
+    id: business.id,
+    business,
+    periods,
+    searchName: toSearchText(business.name),
+    latestPeriod,
+    nextStatement,
+    otherDrafts: earlierPeriods.filter(
+      period => period.status === 'draft' && period !== nextStatement.period,
+    ),
+  };
+}
+
+function isOverviewCurrent(overview, periods) {
+  return (
+    overview?.periods.length === periods.length &&
+    overview.periods.every((period, index) => period === periods[index])
+  );
+}
+
+function compareOverviews(first, second) {
+  return (
+    compareStatements(first.nextStatement, second.nextStatement) ||
+    Number(first.searchName > second.searchName) - Number(first.searchName < second.searchName)
+  );
+}
+
+/**
+ * Returns `selectOverviews(businesses, periods)`, which lists one overview for each business, most
+ * urgent first. An overview keeps its identity until its business or one of its periods changes.
+ */
+export function createOverviewSelector(calendar) {
+  const overviewsByBusiness = new WeakMap();
+
+  function getOverview(business, periods = []) {
+    if (!isOverviewCurrent(overviewsByBusiness.get(business), periods)) {
+      overviewsByBusiness.set(business, buildOverview(business, periods, calendar));
+    }
+    return overviewsByBusiness.get(business);
+  }
+
+  return function selectOverviews(businesses, periods) {
+    const periodsByBusinessId = groupBy(periods, period => period.businessId);
+    return businesses
+      .map(business => getOverview(business, periodsByBusinessId.get(business.id)))
+      .sort(compareOverviews);
+  };
+}
+
+/** Keeps the overviews whose name has every word of `query`, or whose ABN has its digits. */
+export function searchOverviews(overviews, query) {
+  const words = toSearchText(query).split(' ');
+  const abnDigits = normaliseAbn(query);
+  return overviews.filter(
+    ({ business, searchName }) =>
+      words.every(word => searchName.includes(word)) || business.abn?.includes(abnDigits),
+  );
+}
