@@ -11,8 +11,8 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { LabelHelpSheet } from './LabelHelpSheet';
 
-function TotalsCard({ totals }) {
-  if (totals.length === 1) {
+function TotalsCard({ totals, extraStats }) {
+  if (totals.length + extraStats.length === 1) {
     const [{ code, name, value }] = totals;
     return (
       <HeroCard title={`${code} · ${name}`}>
@@ -26,13 +26,16 @@ function TotalsCard({ totals }) {
   }));
   return (
     <HeroCard>
-      <HeroStats stats={stats} />
+      <HeroStats stats={[...stats, ...extraStats]} />
     </HeroCard>
   );
 }
 
-/** A section's running totals, in cents, for the money labels `codes`. A tap explains each label. */
-export function LabelTotalsCard({ period, codes }) {
+/**
+ * A section's running totals, in cents, for the money labels `codes`. A tap explains each label.
+ * `extraStats` are `{ label, value }` figures that are not on the BAS.
+ */
+export function LabelTotalsCard({ period, codes, extraStats = [] }) {
   const navigation = useNavigation();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const { labels } = summariseTotals(period, period.lineTotals, { roundSummary: false });
@@ -47,7 +50,7 @@ export function LabelTotalsCard({ period, codes }) {
   return (
     <View>
       <Pressable accessible={false} tabIndex={-1} onPress={openHelp}>
-        <TotalsCard totals={totals} />
+        <TotalsCard totals={totals} extraStats={extraStats} />
       </Pressable>
       <Touchable aria-label="What these labels mean" onPress={openHelp} style={styles.helpButton}>
         <Icon source={Info} color="onGradient" size={17} />
