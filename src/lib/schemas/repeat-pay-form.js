@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { formatPeriodName, isDateInRange } from '../period-dates';
 import { isTableMissing } from '../tax/payee-rules';
+import { listRemainingPayDates } from '../tax/repeat-pay';
 import { planPayDates } from '../tax/repeat-pay-plan';
 import { dateSchema } from './field-schemas';
 import {
@@ -8,6 +9,7 @@ import {
   employeeLabelSchema,
   MISSING_WITHHELD_ISSUE,
   toNextEmployeeValues,
+  toPrefilledValues,
 } from './pay-run-form';
 
 /** Gives the inputs of the pay runs to add. `payRuns` are those that `period` already has. */
@@ -48,4 +50,11 @@ export function createRepeatPayFormSchema({ period, payRuns, rateTable }) {
 /** Returns the values of an empty form that keeps `date` and `frequency`. */
 export function toRepeatPayFormValues({ date, frequency }) {
   return { ...toNextEmployeeValues({ date, frequency }), skippedDates: [] };
+}
+
+/** Returns the form values that continue `lastPay` from its next pay day in `period`, if it has one. */
+export function toContinuedPayValues(lastPay, period) {
+  const [date] = listRemainingPayDates(lastPay, period);
+  const formValues = toPrefilledValues(lastPay);
+  return date ? { ...formValues, date } : formValues;
 }

@@ -1,0 +1,36 @@
+import { useMemo, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useRecentLines } from '../../contexts/use-recent-lines';
+import { listEmployees, suggestLastPays } from '../../lib/employee-suggestions';
+import { formatCents } from '../../lib/money';
+import { getInitials } from '../../lib/text';
+import { SuggestionList } from '../forms/SuggestionList';
+import { Tile } from '../ui/Tile';
+import { formatPaySettings } from './pay-run-options';
+
+/** The business's earlier employees. A tap sets the form values of `getPrefill(lastPay)`. */
+export function EmployeeSuggestions({ businessId, getPrefill }) {
+  const { setValue } = useFormContext();
+  const [text, date] = useWatch({ name: ['employeeLabel', 'date'] });
+  const [chosenLabel, setChosenLabel] = useState(text || null);
+  const { payRuns } = useRecentLines(businessId);
+  const employees = useMemo(() => listEmployees(payRuns), [payRuns]);
+
+  function applyLastPay(lastPay) {
+    Object.entries(getPrefill(lastPay)).forEach(([name, value]) =>
+      setValue(name, value, { shouldDirty: true, shouldValidate: true }),
+    );
+    setChosenLabel(lastPay.employeeLabel);
+    Keyboard.dismiss();
+  }
+
+  const suggestions = suggestLastPays(employees, { text, chosenLabel, date }).map(lastPay => ({
+    key: lastPay.id,
+    title: lastPay.employeeLabel,
+    subtitle: `${formatCents(lastPay.gross)} · ${formatPaySettings(lastPay)}`,
+    leading: <Tile text={getInitials(lastPay.employeeLabel)} />,
+    onPress: () => applyLastPay(lastPay),
+  }));
+  return <SuggestionList suggestions={suggestions} />;
+}

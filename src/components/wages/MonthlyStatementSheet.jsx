@@ -1,0 +1,28 @@
+import { getLabel } from '../../lib/bas-labels';
+import { formatDollars } from '../../lib/money';
+import { AppText } from '../ui/AppText';
+import { CodeBadge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { Sheet, SheetBody } from '../ui/Sheet';
+
+/** One month's withholding `labels` in whole dollars, in the order of the ATO's form. */
+export function MonthlyStatementSheet({ title, dueText, labels, onDismiss }) {
+  const codes = ['W1', 'W2', ...['W4', 'W3'].filter(code => labels[code] > 0), 'W5'];
+  return (
+    <Sheet title={title} onDismiss={onDismiss}>
+      <SheetBody
+        header={<AppText color="secondaryText">{dueText}. These are the amounts to enter.</AppText>}
+      >
+        {codes.map(getLabel).map(({ code, name, explanation }) => (
+          <ListRow
+            key={code}
+            leading={<CodeBadge code={code} />}
+            title={name}
+            subtitle={explanation}
+            value={formatDollars(labels[code])}
+          />
+        ))}
+      </SheetBody>
+    </Sheet>
+  );
+}
