@@ -43,6 +43,7 @@ function listLayerPatterns(layer) {
   const higherLayers = ['App', ...LAYERS.slice(0, LAYERS.indexOf(layer))];
   const upwardImports = {
     regex: `^(\\.\\./)+(${higherLayers.join('|')})(/|$)`,
+    caseSensitive: true,
     message: `src/${layer} must not import a higher layer.`,
   };
   return REACT_FREE_LAYERS.includes(layer) ? [upwardImports, REACT_IMPORTS] : [upwardImports];
