@@ -4,6 +4,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isExists } from 'date-fns/isExists';
+import { groupBy } from './arrays';
 
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
@@ -62,6 +63,12 @@ export function countDaysBetween(fromDate, toDate) {
 /** Sort comparator for ISO dates, earliest first. */
 export function compareDates(firstDate, secondDate) {
   return Number(firstDate > secondDate) - Number(firstDate < secondDate);
+}
+
+/** Returns a new array, earliest first. It is stable, and compares only the distinct dates. */
+export function sortByDate(items, getDate = item => item.date) {
+  const itemsByDate = groupBy(items, getDate);
+  return [].concat(...[...itemsByDate.keys()].sort().map(date => itemsByDate.get(date)));
 }
 
 /** Formats an ISO date in one of `DATE_STYLES`. The default gives `18 Dec 2026`. */

@@ -5,7 +5,7 @@ function isRequiredByForm({ code, section, isInUse }, { labels }) {
   return section === 'gst' || isInUse || (reportsWages && ['W1', 'W2'].includes(code));
 }
 
-function formatCopyText({ valueType, value }) {
+export function formatCopyText({ valueType, value }) {
   return String(valueType === 'money' ? value / 100 : value);
 }
 

@@ -30,3 +30,14 @@ export function createFinding({
   const checksum = isAdvisory ? sumBy(occurrenceKeys ?? lineIds, hashText) : 0;
   return { id: `${kind}:${checksum}`, kind, section, title, detail, isAdvisory, lineType, lineIds };
 }
+
+/**
+ * Returns what remains of `earlierFinding` among `findings`, or null when it is fixed. Its id cannot
+ * be used, because the id changes with each line that the user fixes.
+ */
+export function findCurrentFinding(earlierFinding, findings) {
+  const earlierLineIds = new Set(earlierFinding.lineIds);
+  const isSameFinding = ({ kind, lineIds }) =>
+    kind === earlierFinding.kind && lineIds.some(lineId => earlierLineIds.has(lineId));
+  return findings.find(isSameFinding) ?? null;
+}

@@ -36,6 +36,11 @@ const CHECKS = [
   checkFuelWithoutPurchase,
 ];
 
+export function omitDismissedFindings(findings, period) {
+  const dismissedIds = new Set(period.dismissedFindingIds);
+  return findings.filter(finding => !(finding.isAdvisory && dismissedIds.has(finding.id)));
+}
+
 /**
  * Returns the undismissed findings of "Check before you lodge", as
  * `[{ id, kind, section, title, detail, isAdvisory, lineType, lineIds }]`. `section` is where the
@@ -45,8 +50,6 @@ const CHECKS = [
  */
 export function listFindings({ periodRecords, previousPeriod }) {
   const context = { previousPeriod, lineTotals: sumLines(periodRecords) };
-  const dismissedIds = new Set(periodRecords.period.dismissedFindingIds);
-  return CHECKS.flatMap(runCheck => runCheck(periodRecords, context) ?? []).filter(
-    finding => !(finding.isAdvisory && dismissedIds.has(finding.id)),
-  );
+  const findings = CHECKS.flatMap(runCheck => runCheck(periodRecords, context) ?? []);
+  return omitDismissedFindings(findings, periodRecords.period);
 }

@@ -1,0 +1,51 @@
+import Papa from 'papaparse';
+import { groupBy } from '../arrays';
+import { formatPlainAmount } from '../money';
+import { listLineRows, listUsedLabels } from './line-rows';
+import { formatExportStatus } from './summary-report';
+
+// Papa's default pattern also escapes negative amounts, and misses a formula with a line break.
+const FORMULA_PATTERN = /^(?!-\d+\.\d\d$)\s*[=+\-@]/;
+
+const LINE_COLUMNS = [
+  { title: 'Date', getCell: row => row.date },
+  { title: 'Type', getCell: row => row.type },
+  { title: 'Description', getCell: row => row.description },
+  { title: 'Category', getCell: row => row.category },
+  { title: 'GST status', getCell: row => row.gstStatus },
+  { title: 'Details', getCell: row => row.details },
+  { title: 'Amount', getCell: row => formatPlainAmount(row.amountCents) },
+];
+
+function buildLabelColumn({ code, name }, statementName) {
+  return {
+    title: statementName ? `${code} ${name} (${statementName})` : `${code} ${name}`,
+    getCell: row =>
+      row.statementName === statementName && code in row.labelCents
+        ? formatPlainAmount(row.labelCents[code])
+        : null,
+  };
+}
+
+/** Each instalment activity statement has its own columns, so that every column sums to one label. */
+function listLabelColumns(rows) {
+  return [...groupBy(rows, row => row.statementName)].flatMap(([statementName, statementRows]) =>
+    listUsedLabels(statementRows).map(label => buildLabelColumn(label, statementName)),
+  );
+}
+
+/** Returns one header row and one row for each line. The byte order mark makes Excel read UTF-8. */
+export function buildLinesCsv(exportInput) {
+  const rows = listLineRows(exportInput);
+  const statusText = formatExportStatus(exportInput);
+  const columns = [
+    ...LINE_COLUMNS,
+    ...listLabelColumns(rows),
+    { title: 'To fix', getCell: row => row.problem },
+    { title: 'BAS status', getCell: () => statusText },
+  ];
+  const table = [columns.map(column => column.title)].concat(
+    rows.map(row => columns.map(column => column.getCell(row))),
+  );
+  return Papa.BYTE_ORDER_MARK + Papa.unparse(table, { escapeFormulae: FORMULA_PATTERN });
+}
