@@ -1,15 +1,12 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { showToast } from '../ui/toasts';
 import { useAction } from '../ui/use-action';
+import { yieldToRenderer } from '../ui/yield-to-renderer';
 
 // expo-sharing does not report a cancel, so the message must be true for either outcome.
 const CLOSED_MESSAGE = 'Sharing closed. Your records haven’t changed.';
 const FAILURE_MESSAGE =
   'Couldn’t share that. Check that your phone has free space, then try again.';
-
-function yieldToRenderer() {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 /**
  * Returns `isSharing` and `shareFile(createFile, { closedMessage, onClosed })`, which shows one toast

@@ -1,0 +1,39 @@
+import { useRateTable, useToday } from '../../contexts/ServicesContext';
+import { describeDueDate } from '../../lib/due-date-text';
+import { calculateDueDate } from '../../lib/tax/due-dates';
+import { AppText } from '../ui/AppText';
+import { HeroCard, HeroFigure } from '../ui/HeroCard';
+
+function describeProgress({ basSections, isNil }) {
+  if (isNil) {
+    return {
+      value: 'Nil BAS',
+      message: 'You have nothing to report, but you must still lodge by the due date.',
+    };
+  }
+  const entries = basSections.flatMap(section => section.entries);
+  const copiedCount = entries.filter(entry => entry.isCopied).length;
+  return {
+    value: `${copiedCount} of ${entries.length}`,
+    suffix: 'copied',
+    message:
+      copiedCount === entries.length
+        ? 'Compare the form’s totals with the ones below, then lodge it.'
+        : 'Open this BAS in the ATO’s online services. Tap a figure here, then paste it there.',
+  };
+}
+
+/** `checklist` is the result of `buildAtoChecklist`. */
+export function CopyProgressCard({ period, checklist }) {
+  const dueDate = calculateDueDate(period, useRateTable());
+  const today = useToday();
+  const { value, suffix, message } = describeProgress(checklist);
+  return (
+    <HeroCard title="Your BAS" tag={describeDueDate(dueDate, today)}>
+      <HeroFigure value={value} suffix={suffix} />
+      <AppText variant="caption" color="onGradient">
+        {message}
+      </AppText>
+    </HeroCard>
+  );
+}

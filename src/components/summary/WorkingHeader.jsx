@@ -1,0 +1,25 @@
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { HeroCard, HeroFigure } from '../ui/HeroCard';
+import { IncompleteBanner } from './IncompleteBanner';
+
+/** A label's value, formula and help. */
+export function WorkingHeader({ working, period }) {
+  const [valueText, direction] =
+    working.code === '9' ? working.displayText.split(' ') : [working.displayText];
+  return (
+    <>
+      <HeroCard title={working.explanation}>
+        <HeroFigure value={valueText} suffix={direction} />
+        <AppText variant="caption" color="onGradient">
+          {working.formula}
+        </AppText>
+      </HeroCard>
+      {working.isIncomplete && <IncompleteBanner period={period} />}
+      <Card>
+        <AppText color="secondaryText">{working.help}</AppText>
+        {Boolean(working.note) && <AppText variant="label">{working.note}</AppText>}
+      </Card>
+    </>
+  );
+}

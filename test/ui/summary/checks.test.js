@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { buildFuelEntry, buildManualEntry, buildSale } from '../../builders';
+import { dispatchEvent, pressButton } from '../../support/user-actions';
+import { renderSummary } from './render-summary';
+
+const DUPLICATES_TITLE = '3 manual entries look like duplicates';
+const DUPLICATES_PERIOD = {
+  manualEntries: [buildManualEntry(), buildManualEntry(), buildManualEntry()],
+};
+
+async function openChecks(period) {
+  await renderSummary({ period });
+  await pressButton(/to check before you lodge$/);
+}
+
+async function deleteFirstEntry() {
+  await dispatchEvent(screen.getAllByRole('button', { name: /Correction/ })[0], 'press');
+  await pressButton('Delete manual entry');
+}
+
+async function readPeriodStatus({ readStoredRecords }) {
+  return (await readStoredRecords()).periods[0].status;
+}
+
+describe('checks', () => {
+  test('shows the all-clear state for a clean period', async () => {
+    await openChecks({ transactions: [buildSale()] });
+
+    expect(screen.getByText('All clear')).toBeOnTheScreen();
+  });
+
+  test('leaves a dismissed finding out of the summary’s count', async () => {
+    await openChecks(DUPLICATES_PERIOD);
+
+    await pressButton('Dismiss');
+    await pressButton('Back');
+
+    expect(screen.getByText('Nothing to check before you lodge')).toBeOnTheScreen();
+  });
+
+  test.each(['Undo', 'Bring back 1 dismissed check'])(
+    'restores a dismissed finding on "%s"',
+    async buttonName => {
+      await openChecks(DUPLICATES_PERIOD);
+      await pressButton('Dismiss');
+
+      await pressButton(buttonName);
+
+      expect(screen.getByText(DUPLICATES_TITLE)).toBeOnTheScreen();
+    },
+  );
+
+  test('does not offer to dismiss an unfinished instalment', async () => {
+    await openChecks({ instalmentMethod: 'amount' });
+
+    expect(screen.getByText('Your instalment is not finished')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  });
+
+  test('keeps listing a finding’s other lines after one is fixed', async () => {
+    await openChecks(DUPLICATES_PERIOD);
+    await pressButton('See 3 manual entries');
+
+    await deleteFirstEntry();
+
+    expect(await screen.findByText('2 manual entries look like duplicates')).toBeOnTheScreen();
+  });
+
+  test('says so when the last line of a finding is fixed', async () => {
+    await openChecks({ manualEntries: [buildManualEntry(), buildManualEntry()] });
+    await pressButton('See 2 manual entries');
+
+    await deleteFirstEntry();
+
+    expect(await screen.findByText('That’s sorted')).toBeOnTheScreen();
+  });
+});
+
+describe('finalising', () => {
+  const periodWithFindings = { fuelEntries: [buildFuelEntry({ date: '2019-12-02' })] };
+
+  test('finalises a clean period with one tap', async () => {
+    const app = await renderSummary();
+
+    await pressButton('Mark finalised');
+
+    expect(await readPeriodStatus(app)).toBe('finalised');
+  });
+
+  test('offers a backup', async () => {
+    await renderSummary();
+
+    await pressButton('Mark finalised');
+
+    expect(screen.getByRole('button', { name: 'Back up' })).toBeOnTheScreen();
+  });
+
+  test('shows findings before it finalises', async () => {
+    const app = await renderSummary({ period: periodWithFindings });
+
+    await pressButton('Mark finalised');
+
+    expect(screen.getByText('Rate unavailable for 1 fuel entry')).toBeOnTheScreen();
+    expect(await readPeriodStatus(app)).toBe('draft');
+  });
+
+  test('finalises despite findings on "Finalise anyway"', async () => {
+    const app = await renderSummary({ period: periodWithFindings });
+    await pressButton('Mark finalised');
+
+    await pressButton('Finalise anyway');
+
+    expect(await readPeriodStatus(app)).toBe('finalised');
+  });
+});
