@@ -18,6 +18,7 @@ import { WorkspaceScreen } from '../screens/periods/WorkspaceScreen';
 import { BackupScreen } from '../screens/settings/BackupScreen';
 import { HelpScreen } from '../screens/settings/HelpScreen';
 import { RatesScreen } from '../screens/settings/RatesScreen';
+import { RestoreScreen } from '../screens/settings/RestoreScreen';
 import { AtoFormScreen } from '../screens/summary/AtoFormScreen';
 import { ChecksScreen } from '../screens/summary/ChecksScreen';
 import { FindingLinesScreen } from '../screens/summary/FindingLinesScreen';
@@ -61,6 +62,7 @@ export function RootNavigator() {
             <Stack.Screen name="AtoForm" component={AtoFormScreen} />
             <Stack.Screen name="Rates" component={RatesScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />
             <Stack.Group screenOptions={FORM_OPTIONS}>
               <Stack.Screen name="BusinessForm" component={BusinessFormScreen} />

@@ -1,0 +1,5 @@
+import { Badge } from '../ui/Badge';
+
+export function CurrentBadge() {
+  return <Badge label="Current" tone="positive" />;
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useRepositories } from '../../contexts/RecordsContext';
+import { useRoundSummary } from '../../contexts/use-period-summary';
+import { SwitchRow } from '../ui/SwitchRow';
+import { useAction } from '../ui/use-action';
+
+export function RoundingSwitch() {
+  const { updateSettings } = useRepositories();
+  const storedValue = useRoundSummary();
+  const { runAction, isRunning } = useAction();
+  // A native switch moves back unless its `value` changes at once, before the write completes.
+  const [pendingValue, setPendingValue] = useState(storedValue);
+
+  function saveValue(roundSummary) {
+    runAction(() => {
+      setPendingValue(roundSummary);
+      return updateSettings({ roundSummary });
+    });
+  }
+
+  return (
+    <SwitchRow
+      label="Round to whole dollars"
+      hint="Drops the cents on the summary, as the ATO’s form does"
+      value={isRunning ? pendingValue : storedValue}
+      onChange={saveValue}
+    />
+  );
+}
