@@ -39,7 +39,7 @@ const UNSUPPORTED_FORMATS = [
   {
     code: 'notCsvFile',
     extension: /\.(jpe?g|png|heic|docx?|zip|html?|json)$/i,
-    signature: /\0[^\0]*\0|^\s*(<[!?a-z]|\{\s*")/i,
+    signature: /\0[^\0]*\0|^\s*(<(!doctype|\?xml|html|table)|\{\s*")/i,
     userMessage: `This isn’t a CSV file. ${EXPORT_ADVICE}`,
   },
 ];

@@ -44,3 +44,7 @@ test.each([
 test.each(['export.csv', 'export.txt', 'pdf export'])('accepts the file name %s', name => {
   expect(() => checkStatementFile({ name, sizeBytes: 100 })).not.toThrow();
 });
+
+test('markup in the first cell does not make a file HTML', () => {
+  expect(parseStatement('<b>Numbat</b>,01/10/2026,-10.00').rows).toHaveLength(1);
+});

@@ -104,3 +104,7 @@ test('an unclosed quote in a long file costs only its own line', () => {
 
   expect(statement.rows).toHaveLength(200);
 });
+
+test.each(['aud', 'AUD.', 'A$', ''])('the currency "%s" is Australian dollars', currency => {
+  expect(parseLines(`${HEADER},Currency`, `${VALID_LINE},${currency}`).skippedRows).toEqual([]);
+});

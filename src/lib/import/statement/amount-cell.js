@@ -14,7 +14,7 @@ const BLANK_AMOUNT = /^\$?\s*[-−–—]*$/;
 
 const FOREIGN_CURRENCY =
   /[€£¥₹]|\b(?:US|NZ|CA|HK|SG)\$|(?:^|[^a-z])(?:USD|NZD|EUR|GBP|CAD|SGD|HKD|JPY|CNY|INR|CHF|IDR|THB|PHP|MYR|VND|KRW|ZAR|AED|FJD)(?![a-z])/i;
-const AUSTRALIAN_CURRENCY = /^(?:AUD?\s?\$?|A?\$|\$AUD?|Australian dollars?)$/i;
+const AUSTRALIAN_CURRENCY = /^(?:AUD?\s?\$?|A?\$|\$AUD?|Australian dollars?)\.?$/i;
 
 const MONEY_IN_INDICATOR =
   /^(?:\+|c|cr\.?|credit|dep|deposit|(?:money )?in|incoming|income|received|revenue|sales?)$/i;
