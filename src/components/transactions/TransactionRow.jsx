@@ -1,6 +1,7 @@
 import { getDirection } from '../../lib/import/categorise';
 import { formatCents, formatSignedCents } from '../../lib/money';
 import {
+  formatBusinessUse,
   formatTransactionType,
   getTransactionTitle,
 } from '../../lib/transactions/transaction-text';
@@ -9,13 +10,12 @@ import { ListRow } from '../ui/ListRow';
 import { TransactionTile } from './TransactionTile';
 
 export function TransactionRow({ line, ...rowProps }) {
-  const { amount, businessUsePercent, gstStatus, gstCents, needsReview } = line;
+  const { amount, gstStatus, gstCents, needsReview } = line;
   const isMoneyIn = getDirection(line) === 'in';
-  const businessUseText = businessUsePercent < 100 ? ` · ${businessUsePercent}% business` : '';
   return (
     <ListRow
       leading={<TransactionTile transaction={line} />}
-      title={getTransactionTitle(line) + businessUseText}
+      title={getTransactionTitle(line) + formatBusinessUse(line)}
       subtitle={formatTransactionType(line)}
       value={formatSignedCents(isMoneyIn ? amount : -amount)}
       valueColor={isMoneyIn ? 'positive' : 'text'}

@@ -31,3 +31,8 @@ export function formatTransactionType(transaction) {
   const text = `${formatKind(transaction)} · ${GST_STATUS_NAMES[gstStatus]}`;
   return gstStatus === 'taxable' ? `${text} · ${includesGst ? 'incl.' : 'excl.'} GST` : text;
 }
+
+/** Returns a suffix such as ` · 60% business`, or `''` when there is no private use. */
+export function formatBusinessUse({ businessUsePercent }) {
+  return businessUsePercent < 100 ? ` · ${businessUsePercent}% business` : '';
+}

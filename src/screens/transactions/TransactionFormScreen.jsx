@@ -1,5 +1,137 @@
-import { Screen } from '../../components/ui/Screen';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { CategoryField } from '../../components/categories/CategoryField';
+import { DateField } from '../../components/forms/DateField';
+import { Field, FieldRow } from '../../components/forms/Field';
+import { FigureField } from '../../components/forms/FigureField';
+import { SegmentedField } from '../../components/forms/SegmentedField';
+import { SelectField } from '../../components/forms/SelectField';
+import { SwitchField } from '../../components/forms/SwitchField';
+import { useSchemaForm } from '../../components/forms/use-schema-form';
+import { LineForm } from '../../components/lines/LineForm';
+import { useLineRoute } from '../../components/lines/use-line-route';
+import { DescriptionField } from '../../components/transactions/DescriptionField';
+import { ReviewQuestions } from '../../components/transactions/ReviewQuestions';
+import {
+  getBasisWording,
+  GST_STATUS_OPTIONS,
+  HINT_BY_GST_STATUS,
+  KIND_OPTIONS,
+} from '../../components/transactions/transaction-wording';
+import { TransactionOptions } from '../../components/transactions/TransactionOptions';
+import { TransactionResult } from '../../components/transactions/TransactionResult';
+import { RowCard } from '../../components/ui/Card';
+import { useRecordState } from '../../contexts/RecordsContext';
+import { useRateTable, useToday } from '../../contexts/ServicesContext';
+import { useRecentLines } from '../../contexts/use-recent-lines';
+import { findCategory } from '../../lib/categories';
+import { clampDateToRange } from '../../lib/period-dates';
+import { createTransactionFormSchema } from '../../lib/schemas/transaction-form';
+import {
+  getChangesForCategory,
+  getChangesForKind,
+  getChangesForSuggestion,
+  getFieldVisibility,
+  getNextTransactionValues,
+  toTransactionFormValues,
+} from '../../lib/transactions/form-values';
+
+function useTransactionForm({ period, line, initialLine }) {
+  const rateTable = useRateTable();
+  const today = useToday();
+  const periodTransactions = useRecordState(
+    state => state.linesByPeriodId[period.id]?.transactions,
+  );
+  const schema = useMemo(
+    () => createTransactionFormSchema({ rateTable, period, line, periodTransactions }),
+    [rateTable, period, line, periodTransactions],
+  );
+  const form = useSchemaForm(
+    schema,
+    toTransactionFormValues({ date: clampDateToRange(today, period), ...(line ?? initialLine) }),
+  );
+  const values = useWatch({ control: form.control });
+
+  function applyChanges(changes) {
+    Object.entries(changes).forEach(([name, value]) =>
+      form.setValue(name, value, { shouldDirty: true }),
+    );
+    form.clearErrors(Object.keys(changes));
+  }
+
+  return { form, values, parseResult: schema.safeParse(values), applyChanges };
+}
 
 export function TransactionFormScreen() {
-  return <Screen title="TransactionForm" />;
+  const lineRoute = useLineRoute('transactions');
+  const { period, line } = lineRoute;
+  const { form, values, parseResult, applyChanges } = useTransactionForm(lineRoute);
+  const { transactions: recentTransactions } = useRecentLines(period.businessId);
+  const { amountLabel, dateLabel, dateHint } = getBasisWording(values, period.gstBasis);
+  const category = findCategory(values.categoryId);
+
+  function changeCategory(selectedCategory) {
+    applyChanges(getChangesForCategory(selectedCategory, values, { line, recentTransactions }));
+  }
+
+  return (
+    <LineForm
+      lineRoute={lineRoute}
+      form={form}
+      getNextFormValues={getNextTransactionValues}
+      firstFieldName="amount"
+    >
+      {line && (
+        <ReviewQuestions
+          period={period}
+          line={line}
+          pendingReasons={(parseResult.data ?? line).reviewReasons}
+        />
+      )}
+      <SegmentedField
+        name="kind"
+        label="Type"
+        isLabelHidden
+        options={KIND_OPTIONS}
+        onChange={kind => applyChanges(getChangesForKind({ ...values, kind }))}
+      />
+      <RowCard>
+        <FigureField
+          name="amount"
+          label={amountLabel}
+          nextFieldName="description"
+          autoFocus={!line}
+        />
+        {getFieldVisibility(values).hasGst && (
+          <SwitchField name="includesGst" label="Includes GST" />
+        )}
+      </RowCard>
+      <DescriptionField
+        description={values.description}
+        recentTransactions={recentTransactions}
+        onSelect={transaction => applyChanges(getChangesForSuggestion(transaction))}
+      />
+      <Field hint={category?.hint}>
+        <FieldRow>
+          <CategoryField
+            category={category}
+            kind={values.kind}
+            recentTransactions={recentTransactions}
+            onChange={changeCategory}
+          />
+          <DateField name="date" label={dateLabel} hint={dateHint} period={period} />
+        </FieldRow>
+      </Field>
+      <SelectField
+        name="gstStatus"
+        label="GST status"
+        hint={
+          category?.gstStatus === values.gstStatus ? null : HINT_BY_GST_STATUS[values.gstStatus]
+        }
+        options={GST_STATUS_OPTIONS}
+      />
+      <TransactionOptions values={values} gstBasis={period.gstBasis} />
+      <TransactionResult parseResult={parseResult} />
+    </LineForm>
+  );
 }

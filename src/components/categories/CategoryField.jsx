@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { listRecentCategoryIds } from '../../lib/transactions/category-sections';
+import { Field } from '../forms/Field';
+import { PickerButton } from '../forms/PickerButton';
+import { CategorySheet } from './CategorySheet';
+
+/** Shows `category`, which may be null, and calls `onChange` with another category or null. */
+export function CategoryField({ category, kind, recentTransactions, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectCategory(selectedCategory) {
+    setIsOpen(false);
+    if (selectedCategory !== category) {
+      onChange(selectedCategory);
+    }
+  }
+
+  return (
+    <Field label="Category">
+      <PickerButton
+        label="Category"
+        valueText={category?.shortName}
+        placeholder="None"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <CategorySheet
+          direction={kind === 'sale' ? 'income' : 'expense'}
+          recentCategoryIds={listRecentCategoryIds(recentTransactions, kind)}
+          selectedId={category?.id}
+          onSelect={selectCategory}
+          onClear={category ? () => selectCategory(null) : undefined}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
