@@ -4,9 +4,10 @@ import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
 /** A row of a `RowCard` with a switch. A tap on its text also toggles the switch. */
-export function SwitchRow({ label, hint, value, onChange, isDisabled = false }) {
+export function SwitchRow({ leading, label, hint, value, onChange, isDisabled = false }) {
   return (
     <View style={styles.row}>
+      {leading}
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -14,7 +15,7 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled = false }) 
         onPress={() => onChange(!value)}
         style={styles.texts}
       >
-        <AppText>{label}</AppText>
+        <AppText variant={leading ? 'label' : 'body'}>{label}</AppText>
         {Boolean(hint) && (
           <AppText variant="caption" color="secondaryText">
             {hint}
