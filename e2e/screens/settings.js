@@ -13,7 +13,7 @@ async function previewOlderBackup(page) {
   backup.periodRecords.pop();
   backup.periodRecords[0].transactions.splice(0, 3);
   await chooseBackupFile(page, { ...file, buffer: Buffer.from(JSON.stringify(backup)) });
-  await page.getByText('Lost from this phone').waitFor();
+  await page.getByText('Loses 3 entries.').waitFor();
   await page.getByRole('alert').waitFor({ state: 'hidden' });
 }
 

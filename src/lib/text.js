@@ -5,6 +5,11 @@ export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`
   return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
+/** Formats phrases as `a, b and c`, with `conjunction` before the last. */
+export function formatList(phrases, conjunction) {
+  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}
+
 /** Returns the first characters of the first two words, or the first two of a single word. */
 export function getInitials(name) {
   const words = name

@@ -14,8 +14,7 @@ import { BackupDateCard } from './BackupDateCard';
 const LOSS_BANNER = {
   icon: TriangleAlert,
   tone: 'error',
-  message:
-    'This phone has records that are missing or different in the backup. Restoring loses them.',
+  message: 'This phone has changes that aren’t in the backup. Restoring loses them.',
 };
 const NO_LOSS_BANNER = {
   icon: CircleCheck,
@@ -44,7 +43,7 @@ function listSections(businesses, losses) {
     description,
   }));
   return [
-    { key: 'lost', title: 'Lost from this phone', rowType: 'loss', items: lossItems },
+    { key: 'lost', title: 'Will be lost', rowType: 'loss', items: lossItems },
     {
       key: 'replaced',
       title: 'Will be replaced',

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { formatRateDates } from '../../lib/rates/rate-coverage';
 import { formatBracketEarnings } from '../../lib/rates/rate-periods';
-import { Hint } from '../ui/Hint';
+import { AppText } from '../ui/AppText';
+import { ListRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetBody } from '../ui/Sheet';
 import { RateGrid } from './RateGrid';
@@ -16,31 +18,31 @@ function formatCoefficient(coefficient) {
   return coefficient.toFixed(4).replace('-', '−');
 }
 
-export function EditionBrackets({ scales }) {
+export function EditionBrackets({ edition }) {
   const [scaleNumber, setScaleNumber] = useState(SCALE_OPTIONS[0].value);
-  const { brackets } = scales.find(({ scale }) => scale === scaleNumber);
+  const { brackets } = edition.scales.find(({ scale }) => scale === scaleNumber);
   const rows = brackets.map(({ a, b }, index) => ({
     label: formatBracketEarnings(brackets, index),
     values: [a, b].map(formatCoefficient),
   }));
+  const header = (
+    <>
+      <AppText color="secondaryText">{formatRateDates(edition)}</AppText>
+      <SegmentedControl
+        label="Tax scale"
+        options={SCALE_OPTIONS}
+        value={scaleNumber}
+        onChange={setScaleNumber}
+      />
+    </>
+  );
   return (
-    <SheetBody
-      header={
-        <SegmentedControl
-          label="Tax scale"
-          options={SCALE_OPTIONS}
-          value={scaleNumber}
-          onChange={setScaleNumber}
-        />
-      }
-      footer={
-        <Hint>
-          Take the weekly pay in whole dollars plus 99c. Multiply, subtract, then round to the
-          dollar.
-        </Hint>
-      }
-    >
+    <SheetBody header={header}>
       <RateGrid titles={['Weekly pay', 'Multiply by', 'Subtract']} rows={rows} columnWidth={80} />
+      <ListRow
+        title="How it works"
+        subtitle="Take the weekly pay in whole dollars and add 99c. Multiply, subtract, then round to the dollar."
+      />
     </SheetBody>
   );
 }

@@ -34,12 +34,8 @@ export function EditionSection({ title, hasStudyLoan }) {
     <>
       <RowSection title={title}>{editions.map(renderEdition)}</RowSection>
       {openEdition && (
-        <Sheet
-          title={`${title}\n${formatRateDates(openEdition)}`}
-          isTall
-          onDismiss={() => setOpenEdition(null)}
-        >
-          <EditionBrackets scales={openEdition.scales} />
+        <Sheet title={title} isTall onDismiss={() => setOpenEdition(null)}>
+          <EditionBrackets edition={openEdition} />
         </Sheet>
       )}
     </>

@@ -7,5 +7,5 @@ import { Hint } from '../ui/Hint';
 export function RateSource({ field }) {
   const rateTable = useRateTable();
   const dates = formatRateDates(getSeriesDates(rateTable[field]));
-  return <Hint icon={Landmark}>{`Source: ${rateTable.sources[field]}. Covers ${dates}.`}</Hint>;
+  return <Hint icon={Landmark}>{`Source: ${rateTable.sources[field]}.\nCovers ${dates}.`}</Hint>;
 }

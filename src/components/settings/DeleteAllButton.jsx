@@ -18,7 +18,7 @@ function describeDeletion({ businesses, periods }) {
     businesses.length > 0
       ? `${businessText} (${formatRecordCounts(countRecords(periods))}), your import rules, `
       : '';
-  return `This deletes ${recordText}your settings and any damaged records. It can’t be undone.\n\nBackups that you saved outside Tallyroo are kept.`;
+  return `This deletes ${recordText}your settings and any damaged records. It can’t be undone.\n\nBackups you saved elsewhere are kept.`;
 }
 
 export function DeleteAllButton({ onDeleted }) {

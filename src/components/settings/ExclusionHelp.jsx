@@ -10,7 +10,7 @@ export function ExclusionHelp() {
     <>
       <Banner
         icon={Info}
-        message="Tallyroo prepares the Simpler BAS that most small businesses lodge. It leaves out the following."
+        message="Tallyroo prepares the Simpler BAS that most small businesses lodge."
       />
       {EXCLUSION_GROUPS.map(group => (
         <RowSection key={group.title} title={group.title}>

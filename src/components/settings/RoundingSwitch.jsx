@@ -1,7 +1,9 @@
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import { useState } from 'react';
 import { useRepositories } from '../../contexts/RecordsContext';
 import { useRoundSummary } from '../../contexts/use-period-summary';
 import { SwitchRow } from '../ui/SwitchRow';
+import { Tile } from '../ui/Tile';
 import { useAction } from '../ui/use-action';
 
 export function RoundingSwitch() {
@@ -20,8 +22,9 @@ export function RoundingSwitch() {
 
   return (
     <SwitchRow
+      leading={<Tile icon={DollarSign} />}
       label="Round to whole dollars"
-      hint="Drops the cents on the summary, as the ATO’s form does"
+      hint="The summary drops the cents, as the ATO’s form does"
       value={isRunning ? pendingValue : storedValue}
       onChange={saveValue}
     />

@@ -1,5 +1,6 @@
 import { formatDate, splitDate } from '../dates';
 import { isRateEffective } from '../tax/rate-dates';
+import { formatList } from '../text';
 
 const DATED_SERIES = [
   { field: 'fuelRates', name: 'fuel rates' },
@@ -36,10 +37,9 @@ export function describeMissingRates(rateTable, today) {
   if (names.length === 0) {
     return null;
   }
-  const nameList = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' or ');
   const advice =
     today < getEffectiveDates(rateTable).from
       ? 'Check the date on your phone.'
       : 'Update Tallyroo to get the latest.';
-  return `This version has no ${nameList} for today. ${advice}`;
+  return `This version has no ${formatList(names, 'or')} for today. ${advice}`;
 }

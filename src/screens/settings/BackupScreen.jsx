@@ -70,7 +70,7 @@ export function BackupScreen({ navigation }) {
           Your phone’s own backup leaves Tallyroo out. Save the file off this phone, such as in your
           cloud drive or email.
         </Hint>
-        <Hint icon={LockOpen}>A backup has no password. Anyone with the file can read it.</Hint>
+        <Hint icon={LockOpen}>Anyone who has the file can read it.</Hint>
       </ScrollBody>
       {isChoosingBusiness && (
         <BackupBusinessSheet
