@@ -17,6 +17,10 @@ export function showToast(message, action) {
   presentToast('info', message, action ? LONG_DURATION_MS : SHORT_DURATION_MS, action);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 export function showErrorMessage(message, action) {
   presentToast('error', message, LONG_DURATION_MS, action);
 }

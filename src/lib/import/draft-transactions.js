@@ -1,8 +1,7 @@
+import { MAX_DESCRIPTION_LENGTH } from '../schemas/line-fields';
 import { categoriseRow } from './categorise';
 import { getFeeKey } from './import-keys';
 import { formatPayeeName, joinPayeeAndDetails } from './payees';
-
-const MAX_DESCRIPTION_LENGTH = 120;
 
 /** Returns a transaction input, without an id, from a bank row and the result of `categoriseRow`. */
 export function createDraft({ date, amountCents, description }, source, fields) {

@@ -1,9 +1,10 @@
 import { groupBy, sumBy } from '../arrays';
 import { findCategory } from '../categories';
 import { formatCents } from '../money';
+import { REVIEW_REASONS } from '../schemas/line-fields';
 import { calculateLineGst } from '../tax/gst';
 import { formatCount } from '../text';
-import { getDirection, REVIEW_REASONS } from './categorise';
+import { getDirection } from './categorise';
 import { findSharedValue, getGroupKey, getTransactionGroupKey } from './import-rules';
 import { formatPayeeName } from './payees';
 

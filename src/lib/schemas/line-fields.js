@@ -3,6 +3,9 @@
 import { isIsoDate } from '../dates';
 import { MAX_AMOUNT_CENTS } from '../money';
 
+export const REVIEW_REASONS = ['category', 'receiptGst', 'fees', 'invoiceDate'];
+export const MAX_DESCRIPTION_LENGTH = 120;
+
 const MAX_TEXT_LENGTH = 500;
 const MAX_LITRES = 1_000_000;
 
@@ -22,7 +25,7 @@ const isString = value => typeof value === 'string';
 const isText = value => typeof value === 'string' && value.length <= MAX_TEXT_LENGTH;
 const isQuantity = value => Number.isFinite(value) && value >= 0;
 const isCents = value => Number.isInteger(value) && value >= 0 && value <= MAX_AMOUNT_CENTS;
-const isReviewReason = allowValues(['category', 'receiptGst', 'fees', 'invoiceDate']);
+const isReviewReason = allowValues(REVIEW_REASONS);
 
 function defineFields(validatorsByName) {
   const validators = { id: isText, periodId: isString, date: isDate, ...validatorsByName };

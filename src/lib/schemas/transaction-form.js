@@ -1,18 +1,15 @@
 import { z } from 'zod/v3';
-import { parseDecimal } from '../decimal';
 import { formatCents } from '../money';
 import { calculateStandardGst, isReceiptGstTooHigh } from '../tax/gst';
 import { addReviewFields } from '../transactions/form-review';
 import { getFieldVisibility, resetHiddenValues } from '../transactions/form-values';
-import { amountSchema, dateSchema, descriptionSchema, optionalAmountSchema } from './field-schemas';
-
-const businessUseSchema = z
-  .string()
-  .transform(text => parseDecimal(text.replace('%', ''), 2))
-  .refine(
-    percent => Number.isInteger(percent) && percent >= 1 && percent <= 100,
-    'Enter a whole number from 1 to 100',
-  );
+import {
+  amountSchema,
+  businessUseSchema,
+  dateSchema,
+  descriptionSchema,
+  optionalAmountSchema,
+} from './field-schemas';
 
 const fieldsSchema = z.preprocess(
   resetHiddenValues,

@@ -1,5 +1,6 @@
 import { ANSWER_HANDLERS } from '../import/answers';
-import { getDirection, isReportedSale, REVIEW_REASONS } from '../import/categorise';
+import { getDirection, isReportedSale } from '../import/categorise';
+import { REVIEW_REASONS } from '../schemas/line-fields';
 import { getFeeKey } from '../import/import-keys';
 
 /** A category can raise a new question about a bank row, such as the fees of a rideshare payout. */
