@@ -37,6 +37,19 @@ export const screens = [
     showScreen: waitForHome,
   },
   { name: 'home-extreme-ias', demo: 'extreme', today: '2026-12-08', showScreen: waitForHome },
+  {
+    name: 'home-finalised',
+    demo: 'empty',
+    showScreen: async page => {
+      await clickButton(page, 'Add business');
+      await page.getByRole('textbox', { name: 'Business name' }).fill('Saltbush Studio');
+      await clickButton(page, 'Save');
+      await clickButton(page, /^Next BAS due/);
+      await clickButton(page, 'Mark finalised');
+      await page.getByRole('button', { name: 'Reopen' }).waitFor();
+      await clickButton(page, 'Back');
+    },
+  },
   { name: 'home-no-results', demo: 'standard', showScreen: page => searchBusinesses(page, 'cafe') },
   { name: 'business-detail', demo: 'standard', showScreen: page => openBusiness(page) },
   {

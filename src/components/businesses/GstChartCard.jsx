@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRoundSummary } from '../../contexts/use-period-summary';
 import { listGstColumns } from '../../lib/gst-chart';
@@ -11,6 +11,8 @@ import { PillButton } from '../ui/Pill';
 import { GstChartColumn } from './GstChartColumn';
 
 const TITLE_BY_CYCLE = { quarterly: 'GST by quarter', monthly: 'GST by month' };
+
+const MemoisedColumn = memo(GstChartColumn);
 
 function getChartTitle(periods) {
   const cycles = [...new Set(periods.map(getRangeCycle))];
@@ -29,7 +31,13 @@ export function GstChartCard({ periods, onCompare }) {
   const roundSummary = useRoundSummary();
   const scrollRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
-  const columns = useMemo(() => listGstColumns(periods, { roundSummary }), [periods, roundSummary]);
+  // The chart stays mounted under a workspace, and must not delay a save there.
+  const chartedPeriods = useDeferredValue(periods);
+  const columns = useMemo(
+    () => listGstColumns(chartedPeriods, { roundSummary }),
+    [chartedPeriods, roundSummary],
+  );
+  const hasGst = columns.some(column => column.collected.fraction + column.paid.fraction > 0);
   const selectedColumn = columns.find(({ id }) => id === selectedId) ?? columns.at(-1);
   const { name, collected, paid, isComplete } = selectedColumn;
   const title = getChartTitle(periods);
@@ -53,25 +61,32 @@ export function GstChartCard({ periods, onCompare }) {
           { label: 'Paid', value: paid.text, color: 'secondSeries' },
         ]}
       />
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        role="radiogroup"
-        aria-label={title}
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
-        contentContainerStyle={styles.columns}
-      >
-        {columns.map(column => (
-          <GstChartColumn
-            key={column.id}
-            column={column}
-            barWidth={getBarWidth(columns.length)}
-            isYearShown={columns[0].year !== columns.at(-1).year}
-            isSelected={column === selectedColumn}
-            onSelect={setSelectedId}
-          />
-        ))}
-      </ScrollView>
+      <View>
+        {!hasGst && (
+          <AppText variant="caption" color="secondaryText" style={styles.nilText}>
+            No GST recorded
+          </AppText>
+        )}
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          role="radiogroup"
+          aria-label={title}
+          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          contentContainerStyle={styles.columns}
+        >
+          {columns.map(column => (
+            <MemoisedColumn
+              key={column.id}
+              column={column}
+              barWidth={getBarWidth(columns.length)}
+              isYearShown={columns[0].year !== columns.at(-1).year}
+              isSelected={column === selectedColumn}
+              onSelect={setSelectedId}
+            />
+          ))}
+        </ScrollView>
+      </View>
     </Card>
   );
 }
@@ -85,6 +100,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  nilText: { left: 0, position: 'absolute', right: 0, textAlign: 'center', top: '30%' },
   titles: { flexShrink: 1 },
   columns: { flexGrow: 1, paddingBottom: spacing.sm, paddingTop: spacing.xs },
 });

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { createStylesHook, useColors } from '../../theme/theme';
@@ -26,13 +25,7 @@ function Bar({ x, width, fraction, color }) {
   );
 }
 
-export const GstChartColumn = memo(function MemoisedGstChartColumn({
-  column,
-  barWidth,
-  isYearShown,
-  isSelected,
-  onSelect,
-}) {
+export function GstChartColumn({ column, barWidth, isYearShown, isSelected, onSelect }) {
   const styles = useStyles();
   const colors = useColors();
   const { id, name, shortName, year, collected, paid, isComplete } = column;
@@ -68,7 +61,7 @@ export const GstChartColumn = memo(function MemoisedGstChartColumn({
       </View>
     </Touchable>
   );
-});
+}
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({

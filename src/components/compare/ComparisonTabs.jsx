@@ -48,7 +48,7 @@ export function ComparisonTabs({ periods, emptyState }) {
       {tab === 'years' ? (
         <FinancialYearList periods={periods} />
       ) : (
-        <FormBody key={tab} form={form} isReadOnly={!hasPair}>
+        <FormBody key={tab} form={form}>
           {hasPair && (
             <FieldRow>
               <SelectField

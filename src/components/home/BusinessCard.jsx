@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
@@ -14,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { Tile } from '../ui/Tile';
 import { Touchable } from '../ui/Touchable';
 
-export const BusinessCard = memo(function MemoisedBusinessCard({ overview }) {
+export function BusinessCard({ overview }) {
   const navigation = useNavigation();
   const today = useToday();
   const rateTable = useRateTable();
@@ -52,7 +51,7 @@ export const BusinessCard = memo(function MemoisedBusinessCard({ overview }) {
       </View>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   statusLines: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 9 },

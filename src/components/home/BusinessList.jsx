@@ -1,12 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { searchOverviews } from '../../lib/home/business-overviews';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { BusinessCard } from './BusinessCard';
 
+const MemoisedBusinessCard = memo(BusinessCard);
+
 function renderBusinessCard(overview) {
-  return <BusinessCard overview={overview} />;
+  return <MemoisedBusinessCard overview={overview} />;
 }
 
 /** One card for each of `overviews` that matches `query`. */

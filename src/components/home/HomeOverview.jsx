@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -9,6 +10,8 @@ import { PillButton } from '../ui/Pill';
 import { ScrollBody } from '../ui/ScrollBody';
 import { BusinessList } from './BusinessList';
 import { NextStatementCard } from './NextStatementCard';
+
+const MemoisedNextStatementCard = memo(NextStatementCard);
 
 /** The next statement due, above every business. `overviews` are most urgent first. */
 export function HomeOverview({ overviews, onAddBusiness }) {
@@ -27,7 +30,7 @@ export function HomeOverview({ overviews, onAddBusiness }) {
   }
   const header = (
     <>
-      <NextStatementCard overview={overviews[0]} />
+      <MemoisedNextStatementCard overview={overviews[0]} />
       <View style={styles.headingRow}>
         <AppText role="heading" variant="heading">
           Businesses

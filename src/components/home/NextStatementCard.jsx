@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRepositories } from '../../contexts/RecordsContext';
 import { useToday } from '../../contexts/ServicesContext';
@@ -15,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 import { useAction } from '../ui/use-action';
 
 /** Opens the overview's next statement, and first creates its period if there is none. */
-export const NextStatementCard = memo(function MemoisedNextStatementCard({ overview }) {
+export function NextStatementCard({ overview }) {
   const navigation = useNavigation();
   const { createPeriod } = useRepositories();
   const { runAction } = useAction();
@@ -65,7 +64,7 @@ export const NextStatementCard = memo(function MemoisedNextStatementCard({ overv
       </HeroCard>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   footer: {

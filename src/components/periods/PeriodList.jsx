@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useRepositories } from '../../contexts/RecordsContext';
 import { groupBy } from '../../lib/arrays';
 import { formatFinancialYear, formatPeriodName } from '../../lib/period-dates';
@@ -11,6 +11,8 @@ import { CardList } from '../ui/CardList';
 import { useDialogs } from '../ui/DialogProvider';
 import { useAction } from '../ui/use-action';
 import { PeriodRow } from './PeriodRow';
+
+const MemoisedPeriodRow = memo(PeriodRow);
 
 function listYearSections(periods) {
   const periodsByYear = groupBy(periods, period => formatFinancialYear(period.startDate));
@@ -26,7 +28,7 @@ export function PeriodList({ periods, header }) {
   const [menuPeriod, setMenuPeriod] = useState(null);
   const sections = useMemo(() => listYearSections(periods), [periods]);
   const renderRow = useCallback(
-    period => <PeriodRow period={period} onOpenMenu={setMenuPeriod} />,
+    period => <MemoisedPeriodRow period={period} onOpenMenu={setMenuPeriod} />,
     [],
   );
 

@@ -65,7 +65,10 @@ export function PeriodRangeFields({ otherPeriods, hasLengthChoice }) {
         </View>
         {/* Twelve months can be taller than the screen, so Save scrolls to the message itself. */}
         <View ref={fieldRef} collapsable={false}>
-          <FieldMessage error={error} hint="Choose the dates printed at the top of your BAS." />
+          <FieldMessage
+            error={error}
+            hint={isReadOnly ? null : 'Choose the dates shown at the top of your BAS.'}
+          />
         </View>
       </Field>
     </>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
 import { usePeriodSummary } from '../../contexts/use-period-summary';
 import { formatDate } from '../../lib/dates';
@@ -13,6 +13,8 @@ import {
   getRangeCycle,
 } from '../../lib/period-dates';
 import { calculateDueDate } from '../../lib/tax/due-dates';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Tile } from '../ui/Tile';
@@ -25,7 +27,7 @@ function getTileText(period) {
     : `Q${getQuarterNumber(period.startDate)}`;
 }
 
-export const PeriodRow = memo(function MemoisedPeriodRow({ period, onOpenMenu }) {
+export function PeriodRow({ period, onOpenMenu }) {
   const navigation = useNavigation();
   const today = useToday();
   const dueDate = calculateDueDate(period, useRateTable());
@@ -39,8 +41,15 @@ export const PeriodRow = memo(function MemoisedPeriodRow({ period, onOpenMenu })
       )}
       leading={<Tile text={getTileText(period)} />}
       title={name}
-      subtitleBadge={<StatusBadge period={period} />}
-      subtitle={`Due ${formatDate(dueDate, 'dayMonth')}`}
+      subtitleBadge={
+        <View style={styles.status}>
+          <StatusBadge period={period} />
+          <AppText
+            variant="caption"
+            color="secondaryText"
+          >{`Due ${formatDate(dueDate, 'dayMonth')}`}</AppText>
+        </View>
+      }
       {...getNetAmountProps(netAmount)}
       onPress={() => navigation.navigate('Workspace', { periodId: period.id })}
       action={
@@ -53,4 +62,16 @@ export const PeriodRow = memo(function MemoisedPeriodRow({ period, onOpenMenu })
       }
     />
   );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexWrap: 'wrap',
+    rowGap: 2,
+  },
 });

@@ -1,4 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRateTable } from '../../contexts/ServicesContext';
@@ -11,8 +12,10 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-/** Fits `September 2026` on one line at the default text size. */
-const MIN_WIDTH = 160;
+/** Gives two columns on a 360-point screen at the default text size. */
+const MIN_WIDTH = 158;
+const SELECTED_ICON = { source: CircleCheck, color: 'primary' };
+const INVALID_ICON = { source: CircleAlert, color: 'error' };
 
 /** One quarter or month to choose. A taken one can be selected, so that the form can say why not. */
 export function RangeOption({ range, isSelected, isTaken, hasError, isDisabled, onPress }) {
@@ -21,7 +24,6 @@ export function RangeOption({ range, isSelected, isTaken, hasError, isDisabled, 
   const dueDate = calculateDueDate(range, useRateTable());
   const name = formatPeriodName(range);
   const caption = isTaken ? 'Already added' : `Due ${formatDate(dueDate)}`;
-  const selectedColor = hasError ? 'error' : 'primary';
   return (
     <Touchable
       role="radio"
@@ -44,7 +46,7 @@ export function RangeOption({ range, isSelected, isTaken, hasError, isDisabled, 
           {caption}
         </AppText>
       </View>
-      {isSelected && <Icon source={CircleCheck} color={selectedColor} />}
+      {isSelected && <Icon {...(hasError ? INVALID_ICON : SELECTED_ICON)} />}
       {!isSelected && !isTaken && !isDisabled && <Icon source={Circle} color="outline" />}
     </Touchable>
   );

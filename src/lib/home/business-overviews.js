@@ -69,6 +69,7 @@ export function searchOverviews(overviews, query) {
   const abnDigits = normaliseAbn(query);
   return overviews.filter(
     ({ business, searchName }) =>
-      words.every(word => searchName.includes(word)) || business.abn?.includes(abnDigits),
+      words.every(word => searchName.includes(word)) ||
+      (abnDigits !== '' && business.abn?.includes(abnDigits)),
   );
 }

@@ -14,7 +14,7 @@ import { hasMonthlyStatements } from '../tax/summary';
 /** A statement stays first for as long as the online lodgment extension could apply. */
 const GRACE_DAY_COUNT = 14;
 
-const PRIORITY = { due: 0, pastGrace: 1, inProgress: 2, finalised: 3, upcoming: 4 };
+const PRIORITY = { due: 0, pastGrace: 1, notEnded: 2, finalised: 3 };
 
 function isPastGrace(dueDate, today) {
   return dueDate < today && addDaysToDate(dueDate, GRACE_DAY_COUNT) < today;
@@ -25,13 +25,17 @@ function getPriority({ range, period, dueDate }, today) {
     return PRIORITY.finalised;
   }
   if (range.endDate >= today) {
-    return period ? PRIORITY.inProgress : PRIORITY.upcoming;
+    return PRIORITY.notEnded;
   }
   return isPastGrace(dueDate, today) ? PRIORITY.pastGrace : PRIORITY.due;
 }
 
 function getLastEndedRange(cycle, today) {
   return shiftRange(getRangeForDate(today, cycle), -1);
+}
+
+function isRangeTaken(range, periods) {
+  return periods.some(period => areRangesOverlapping(period, range));
 }
 
 /**
@@ -43,10 +47,9 @@ export function suggestPeriodRange(business, periods, { today, rateTable }) {
   const hasEarlierPeriod = periods.some(period => period.endDate < lastEndedRange.startDate);
   const isSkipped =
     !hasEarlierPeriod && isPastGrace(calculateDueDate(lastEndedRange, rateTable), today);
-  const isTaken = range => periods.some(period => areRangesOverlapping(period, range));
 
   let suggestedRange = isSkipped ? shiftRange(lastEndedRange, 1) : lastEndedRange;
-  while (isTaken(suggestedRange)) {
+  while (isRangeTaken(suggestedRange, periods)) {
     suggestedRange = shiftRange(suggestedRange, 1);
   }
   return suggestedRange;
@@ -84,12 +87,27 @@ export function isStatementPending({ priority }) {
   return priority <= PRIORITY.pastGrace;
 }
 
+function listRecentStatements(business, periods, calendar) {
+  const { cycle, withholdingCycle } = business;
+  const earliestEndDate = getLastEndedRange('quarterly', calendar.today).startDate;
+  const recentPeriods = periods.filter(period => period.endDate >= earliestEndDate);
+  // The current quarter's first IAS can be due before the suggested range's BAS.
+  const unstartedRanges = [
+    suggestPeriodRange(business, periods, calendar),
+    getRangeForDate(calendar.today, cycle),
+  ].filter(range => !isRangeTaken(range, periods));
+  return [
+    ...recentPeriods.flatMap(period => listStatements(period, period, calendar)),
+    ...unstartedRanges.flatMap(range =>
+      listStatements({ ...range, withholdingCycle }, null, calendar),
+    ),
+  ];
+}
+
 /** Returns the most urgent statement of `business`. `calendar` is `{ today, rateTable }`. */
 export function findNextStatement(business, periods, calendar) {
   const { today } = calendar;
   const lastEndedRange = getLastEndedRange(business.cycle, today);
-  const earliestEndDate = getLastEndedRange('quarterly', today).startDate;
-  const unstartedRange = suggestPeriodRange(business, periods, calendar);
 
   function isCandidate({ type, range, dueDate, priority }) {
     // Nothing records that an IAS or a finalised BAS was lodged, so each expires on its due date.
@@ -99,15 +117,13 @@ export function findNextStatement(business, periods, calendar) {
     return priority !== PRIORITY.pastGrace || range.endDate >= lastEndedRange.endDate;
   }
 
-  const statements = [
-    ...periods
-      .filter(period => period.endDate >= earliestEndDate)
-      .flatMap(period => listStatements(period, period, calendar)),
-    ...listStatements(
-      { ...unstartedRange, withholdingCycle: business.withholdingCycle },
-      null,
-      calendar,
-    ),
-  ];
-  return statements.filter(isCandidate).sort(compareStatements)[0];
+  function isActive(statement) {
+    const { period } = statement;
+    return isStatementPending(statement) || (period !== null && period.startDate <= today);
+  }
+
+  const candidates = listRecentStatements(business, periods, calendar)
+    .filter(isCandidate)
+    .sort(compareStatements);
+  return candidates.find(isActive) ?? candidates[0];
 }

@@ -27,7 +27,7 @@ export function HomeScreen({ navigation }) {
   return (
     <TabScreen title="Tallyroo" leading={<Logo size={34} />} headerActions={searchButton}>
       {isSearching ? (
-        <BusinessSearch overviews={overviews} />
+        <BusinessSearch overviews={overviews} onClose={() => setIsSearching(false)} />
       ) : (
         <HomeOverview
           overviews={overviews}
