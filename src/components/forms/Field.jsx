@@ -1,9 +1,11 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../theme/theme';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { useFormBody } from './FormBody';
+
+const MIN_COLUMN_WIDTH = 160;
 
 export function FieldLabel({ children }) {
   return (
@@ -52,13 +54,14 @@ export function FieldOutline({ isFocused, hasError, style, children }) {
   return <View style={[styles.outline, stateStyles, style]}>{children}</View>;
 }
 
-/** Lays fields side by side, or one above the other on a narrow screen. */
+/** Lays fields side by side, or one above the other on a narrow screen or with large text. */
 export function FieldRow({ children }) {
   const styles = useStyles();
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.toArray(children).map(field => (
-        <View key={field.key} style={styles.column}>
+        <View key={field.key} style={[styles.column, { flexBasis }]}>
           {field}
         </View>
       ))}
@@ -84,6 +87,6 @@ const useStyles = createStylesHook(colors =>
     invalid: { borderColor: colors.error },
     readOnly: { backgroundColor: colors.inset, borderColor: colors.divider },
     row: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-    column: { flexBasis: 160, flexGrow: 1 },
+    column: { flexGrow: 1, flexShrink: 1 },
   }),
 );
