@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   },
   headingRow: { paddingVertical: spacing.sm },
   heading: { textAlign: 'right' },
-  label: { alignItems: 'center', flexBasis: 130, flexDirection: 'row', flexGrow: 1, gap: 10 },
+  label: { alignItems: 'center', flexBasis: 120, flexDirection: 'row', flexGrow: 1, gap: 10 },
   labelTexts: { flex: 1 },
   columns: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
   column: { alignItems: 'flex-end' },

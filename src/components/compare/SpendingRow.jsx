@@ -7,7 +7,7 @@ import { AmountText } from '../ui/AmountText';
 import { AppText } from '../ui/AppText';
 
 /** The longest bar leaves the rest of its line for the amount. */
-const MAX_BAR_PERCENT = 66;
+const MAX_BAR_PERCENT = 60;
 
 /** One row of `mergeSpending`. `series` has the `{ label, color }` of each of its bars. */
 export function SpendingRow({ row: { categoryId, name, bars }, series }) {
