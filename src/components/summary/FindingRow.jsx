@@ -41,7 +41,7 @@ export function FindingRow({ finding, period }) {
     <View style={styles.row}>
       <View style={styles.titleRow}>
         <FindingTile finding={finding} />
-        <AppText role="heading" variant="amount" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <AppText role="heading" variant="amount" style={styles.title}>
           {finding.title}
         </AppText>
       </View>

@@ -6,6 +6,7 @@ import { AppText } from '../ui/AppText';
 import { Badge, CodeBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { splitDisplayText } from './split-display-text';
 
 /** With less room than this at the default text size, the value moves below the name. */
 const MIN_NAME_WIDTH = 112;
@@ -24,6 +25,7 @@ function NameAndValue({ name, value }) {
 /**
  * A BAS label and its value, read as "1A GST on sales, $7,820". `row` is a summary row, of which
  * only `name` and `displayText` are required. With `onPress` it is a button that ends in `icon`.
+ * `hasIconSpace` aligns the value of a row without `onPress` with those of buttons.
  */
 export function LabelRow({
   row,
@@ -31,9 +33,11 @@ export function LabelRow({
   icon = ChevronRight,
   iconColor = 'secondaryText',
   stateText,
+  hasIconSpace = false,
   onPress,
 }) {
   const { code, name, explanation, displayText, isIncomplete } = row;
+  const { valueText, direction } = splitDisplayText(row);
   const Container = onPress ? Touchable : View;
   const labelParts = [
     code ? `${code} ${name}` : name,
@@ -65,15 +69,20 @@ export function LabelRow({
         value={
           <>
             <AmountText color={row.value === null ? 'secondaryText' : 'text'}>
-              {displayText}
+              {valueText}
             </AmountText>
+            {direction && (
+              <AppText variant="caption" color="secondaryText">
+                {direction}
+              </AppText>
+            )}
             {isIncomplete && <Badge label="Incomplete" tone="warning" />}
           </>
         }
       />
-      {onPress && (
+      {(onPress || hasIconSpace) && (
         <View style={styles.icon}>
-          <Icon source={icon} color={iconColor} size={ICON_SIZE} />
+          {onPress && <Icon source={icon} color={iconColor} size={ICON_SIZE} />}
         </View>
       )}
     </Container>
@@ -124,5 +133,5 @@ const styles = StyleSheet.create({
   },
   name: { flexGrow: 1, flexShrink: 1 },
   value: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto', maxWidth: '100%' },
-  icon: { marginRight: -spacing.xs },
+  icon: { marginRight: -spacing.xs, width: ICON_SIZE },
 });

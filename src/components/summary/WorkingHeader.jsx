@@ -2,11 +2,11 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { HeroCard, HeroFigure } from '../ui/HeroCard';
 import { IncompleteBanner } from './IncompleteBanner';
+import { splitDisplayText } from './split-display-text';
 
 /** A label's value, formula and help. */
 export function WorkingHeader({ working, period }) {
-  const [valueText, direction] =
-    working.code === '9' ? working.displayText.split(' ') : [working.displayText];
+  const { valueText, direction } = splitDisplayText(working);
   return (
     <>
       <HeroCard title={working.explanation}>

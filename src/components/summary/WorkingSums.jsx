@@ -42,7 +42,11 @@ export function WorkingSums({ working, isRounded, onOpenLabel }) {
           row={{ name: description, explanation, displayText: formatCents(cents) }}
         />
       ))}
-      <LabelRow row={{ ...working, explanation: undefined }} codeTone="filled" />
+      <LabelRow
+        row={{ ...working, explanation: undefined }}
+        codeTone="filled"
+        hasIconSpace={working.components.length > 0}
+      />
     </RowSection>
   );
 }

@@ -77,7 +77,7 @@ function describeFuelEntry(fuelEntry, rateTable) {
     category: FUEL_USE_NAMES[fuelEntry.category],
     details: detail,
     amountCents: null,
-    problem: isFuelRateMissing(fuelEntry) ? 'Rate unavailable' : null,
+    problem: isFuelRateMissing(fuelEntry) ? 'Needs a rate' : null,
   };
 }
 

@@ -5,11 +5,11 @@ import { listLineRows, listUsedLabels } from './line-rows';
 /** expo-print draws every page in memory, on iOS on the main thread. This is about 50 pages. */
 const MAX_LISTED_LINE_COUNT = 2000;
 
-/** Returns the sums of `rows` in the shape of a row. `amountCents` is null when no row has one. */
+/** Returns the sums of `rows` in the shape of a row. */
 function sumRows(rows, labels) {
   const labelSums = labels.map(({ code }) => [code, sumBy(rows, row => row.labelCents[code] ?? 0)]);
   return {
-    amountCents: rows[0].amountCents === null ? null : sumBy(rows, row => row.amountCents),
+    amountCents: sumBy(rows, row => row.amountCents ?? 0),
     labelCents: Object.fromEntries(labelSums),
   };
 }

@@ -36,13 +36,15 @@ function paginateRows(rows, amountColumnCount) {
   return pages;
 }
 
-function listAmountColumns({ labels, totals }) {
+function listAmountColumns({ labels, rows }) {
   const labelColumns = labels.map(({ code, name }) => ({
     title: `${code}<br>${name}`,
     getCents: row => row.labelCents[code],
   }));
   const amountColumn = { title: 'Amount', getCents: row => row.amountCents };
-  return totals.amountCents === null ? labelColumns : [amountColumn, ...labelColumns];
+  // The amount of any other line would only repeat a label column.
+  const hasTransactions = Boolean(rows[0].gstStatus);
+  return hasTransactions ? [amountColumn, ...labelColumns] : labelColumns;
 }
 
 function renderAmountCells(row, columns) {

@@ -13,15 +13,24 @@ export const LINE_TABLE_METRICS = {
   characterWidth: 4.5,
 };
 
+const FONT_FAMILY = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
 const { amountWidth, lineHeight, rowPadding } = LINE_TABLE_METRICS;
 
 // No text depends on a background colour, because a print engine may omit backgrounds.
 export const PDF_STYLES = `
-  @page { size: A4; margin: 42pt; }
+  @page {
+    size: A4;
+    margin: 42pt;
+    @bottom-right {
+      color: ${colors.secondaryText};
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      font: 9px ${FONT_FAMILY};
+    }
+  }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   body {
     color: ${colors.text};
-    font: 11.5px/16px -apple-system, Roboto, Helvetica, Arial, sans-serif;
+    font: 11.5px/16px ${FONT_FAMILY};
     -webkit-print-color-adjust: exact;
     -webkit-text-size-adjust: none;
   }

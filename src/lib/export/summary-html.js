@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { renderLineTables } from './pdf-lines-html';
 import { PDF_STYLES } from './pdf-styles';
-import { buildSummaryReport } from './summary-report';
+import { buildSummaryReport, formatExportStatus } from './summary-report';
 
 function renderParagraphs(texts) {
   return texts.map(text => `<p>${escapeHtml(text)}</p>`).join('');
@@ -49,7 +49,9 @@ function renderSupportingLines(exportInput, documentName) {
 /** Returns a self-contained document to print on A4: the summary, then its supporting lines. */
 export function buildSummaryHtml(exportInput) {
   const { title, businessName, facts, warnings, sections, notes } = buildSummaryReport(exportInput);
-  const documentName = escapeHtml(`${businessName} · ${title}`);
+  const documentName = escapeHtml(
+    `${businessName} · ${title} · ${formatExportStatus(exportInput)}`,
+  );
   return `<!DOCTYPE html>
 <html lang="en-AU">
   <head>

@@ -30,7 +30,9 @@ export function describeNegativeSales(summary) {
 
 /** Null when the period has no extension. */
 export function describeOnlineExtension(period) {
-  return mayHaveOnlineExtension(period) ? 'Lodging online may give you two more weeks.' : null;
+  return mayHaveOnlineExtension(period)
+    ? 'Lodging online may add two weeks to the due date.'
+    : null;
 }
 
 /** Null when the BAS carries all of the period's withholding. */

@@ -1,8 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
+import { FinaliseButton } from '../../components/periods/FinaliseButton';
+import { CopyProgressCard } from '../../components/summary/CopyProgressCard';
 import { CopyRow } from '../../components/summary/CopyRow';
 import { IncompleteBanner } from '../../components/summary/IncompleteBanner';
-import { LabelRow } from '../../components/summary/LabelRow';
+import { LabelRow, LabelSubRow } from '../../components/summary/LabelRow';
 import { PeriodScreen } from '../../components/summary/PeriodScreen';
-import { CopyProgressCard } from '../../components/summary/CopyProgressCard';
 import { Hint } from '../../components/ui/Hint';
 import { PillButton } from '../../components/ui/Pill';
 import { RowSection } from '../../components/ui/RowSection';
@@ -26,7 +28,12 @@ export function AtoFormScreen({ route }) {
 
   async function copyEntry(entry) {
     await copyText(entry.copyText);
-    showToast(`Copied ${entry.copyText}`);
+    if (entry.isCopied) {
+      showToast(`Copied ${entry.copyText} again`);
+      return;
+    }
+    // The tick confirms a first copy, because a toast would cover the next row.
+    AccessibilityInfo.announceForAccessibility('Copied');
     await updatePeriod(period.id, {
       copiedLabels: { ...copiedLabels, [entry.key]: entry.copyText },
     });
@@ -46,7 +53,7 @@ export function AtoFormScreen({ route }) {
             entry={entry}
             onPress={() => runAction(() => copyEntry(entry), 'Couldn’t copy that. Try again.')}
           />,
-          entry.code === 'G1' && <LabelRow key="gstQuestion" row={GST_QUESTION_ROW} />,
+          entry.code === 'G1' && <LabelSubRow key="gstQuestion" subRow={GST_QUESTION_ROW} />,
         ])}
       </RowSection>
     );
@@ -72,6 +79,7 @@ export function AtoFormScreen({ route }) {
           </>
         )}
         {statementSections.map(renderSection)}
+        {period.status === 'draft' && <FinaliseButton period={period} tone="primary" />}
       </ScrollBody>
     </PeriodScreen>
   );

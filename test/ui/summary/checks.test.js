@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildFuelEntry, buildManualEntry, buildSale } from '../../builders';
+import { launchApp, openBusiness, renderApp } from '../../support/render-app';
 import { dispatchEvent, pressButton } from '../../support/user-actions';
 import { renderSummary } from './render-summary';
 
@@ -11,6 +12,23 @@ const DUPLICATES_PERIOD = {
 async function openChecks(period) {
   await renderSummary({ period });
   await pressButton(/to check before you lodge$/);
+}
+
+async function openChecksWithDamagedPage() {
+  const periods = [{ transactions: [buildSale({ description: 'Damaged sale' })] }];
+  const { services } = await renderApp({ businesses: [{ periods }] });
+  screen.unmount();
+  const [pageKey] = services.keyValueStore
+    .listDurableEntries()
+    .find(([, text]) => text.includes('Damaged sale'));
+  await services.keyValueStore.setItem(pageKey, '[{"id":');
+
+  const app = await launchApp({ services });
+  await openBusiness();
+  await pressButton(/^Oct–Dec 2026/);
+  await pressButton('Summary');
+  await pressButton('1 thing to check before you lodge');
+  return app;
 }
 
 async function deleteFirstEntry() {
@@ -55,6 +73,15 @@ describe('checks', () => {
 
     expect(screen.getByText('Your instalment is not finished')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  });
+
+  test('clears the mark of damaged records after a confirmation', async () => {
+    const app = await openChecksWithDamagedPage();
+
+    await pressButton('Nothing is missing now');
+    await pressButton('Yes, they’re complete');
+
+    expect((await app.readStoredRecords()).periods[0].hasDamagedRecords).toBe(false);
   });
 
   test('keeps listing a finding’s other lines after one is fixed', async () => {

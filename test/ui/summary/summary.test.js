@@ -47,7 +47,7 @@ describe('summary', () => {
 
     await pressButton('Summary');
 
-    expect(screen.getByText('Lodging online may give you two more weeks.')).toBeOnTheScreen();
+    expect(screen.getByText('Lodging online may add two weeks to the due date.')).toBeOnTheScreen();
   });
 
   test('shows when a monthly statement is due', async () => {
