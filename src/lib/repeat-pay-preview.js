@@ -27,10 +27,11 @@ function countOtherDates(formValues, plannedDates, payRuns) {
  * schedule, such as one that a holiday moved.
  */
 export function previewRepeatedPay(formValues, { period, payRuns, rateTable }) {
-  const plannedDates = planPayDates(formValues, period, payRuns);
-  const pays = plannedDates
-    .filter(({ status }) => status === 'selected')
-    .map(({ date }) => previewPay({ ...formValues, date }, { rateTable }));
+  const plannedDates = planPayDates(formValues, period, payRuns).map(({ date, status }) => {
+    const { grossCents, withheldCents } = previewPay({ ...formValues, date }, { rateTable });
+    return { date, status, grossCents, withheldCents };
+  });
+  const pays = plannedDates.filter(({ status }) => status === 'selected');
   return {
     plannedDates,
     payCount: pays.length,

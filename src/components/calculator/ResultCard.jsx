@@ -1,6 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatCents, formatPlainAmount } from '../../lib/money';
+import { sizes } from '../../theme/tokens';
 import { HeroCard, HeroFigure, HeroStats } from '../ui/HeroCard';
 import { IconButton } from '../ui/IconButton';
 import { showToast } from '../ui/toasts';
@@ -21,14 +23,17 @@ export function ResultCard({ title, cents, stats }) {
     showToast(`Copied ${formatCents(cents)}`);
   }
 
-  const copyButton = cents !== null && (
-    <IconButton
-      icon={Copy}
-      label="Copy result"
-      color="onGradient"
-      onPress={() => runAction(copyResult, 'Couldn’t copy. Try again.')}
-    />
-  );
+  const copyButton =
+    cents === null ? (
+      <View style={styles.buttonSpace} />
+    ) : (
+      <IconButton
+        icon={Copy}
+        label="Copy result"
+        color="onGradient"
+        onPress={() => runAction(copyResult, 'Couldn’t copy. Try again.')}
+      />
+    );
   return (
     <HeroCard title={title} action={copyButton}>
       <HeroFigure value={formatResult(cents)} />
@@ -36,3 +41,8 @@ export function ResultCard({ title, cents, stats }) {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the card's height the same when the first digit is typed.
+  buttonSpace: { height: sizes.touchTarget },
+});

@@ -1,11 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { DateField } from '../forms/DateField';
 import { SegmentedFigureField } from '../forms/SegmentedFigureField';
 import { SelectField } from '../forms/SelectField';
 import { DecimalField } from '../forms/TextField';
-import { Banner } from '../ui/Banner';
 import { RowCard } from '../ui/Card';
+import { Hint } from '../ui/Hint';
 import { findFuelUseOption, FUEL_TYPE_OPTIONS, FUEL_USE_OPTIONS } from './fuel-options';
 
 const FUEL_TYPE_CHOICE = { name: 'fuelType', label: 'Fuel type', options: FUEL_TYPE_OPTIONS };
@@ -24,17 +26,17 @@ export function FuelFields({ period, isTableMissing, autoFocus }) {
           autoFocus={autoFocus}
         />
       </RowCard>
-      <SelectField
-        name="category"
-        label="Fuel use"
-        hint={findFuelUseOption(category)?.hint}
-        options={FUEL_USE_OPTIONS}
-      />
-      <Banner
-        icon={TriangleAlert}
-        tone="warning"
-        message="A car, ute or van on public roads earns no credit."
-      />
+      <View style={styles.fuelUse}>
+        <SelectField
+          name="category"
+          label="Fuel use"
+          hint={findFuelUseOption(category)?.hint}
+          options={FUEL_USE_OPTIONS}
+        />
+        <Hint icon={TriangleAlert} color="warning">
+          A car, ute or van on public roads earns no credit.
+        </Hint>
+      </View>
       <DateField name="date" label="Date bought" period={period} />
       {isTableMissing && (
         <DecimalField
@@ -48,3 +50,7 @@ export function FuelFields({ period, isTableMissing, autoFocus }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fuelUse: { gap: spacing.xs },
+});

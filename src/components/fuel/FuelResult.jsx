@@ -4,7 +4,7 @@ import { formatFuelRate, formatLitres } from './fuel-options';
 
 function describeCredit({ litres, centsPerLitre, isDateRequired }) {
   if (centsPerLitre === null) {
-    return isDateRequired ? 'Choose the date to see it' : 'Choose the fuel use to see it';
+    return isDateRequired ? 'Choose the date' : 'Choose the fuel use';
   }
   const rateText = formatFuelRate(centsPerLitre);
   return litres === null ? `At ${rateText}` : `${formatLitres(litres)} × ${rateText}`;
@@ -17,7 +17,7 @@ export function FuelResult({ preview }) {
     return (
       <ResultLine
         tone="warning"
-        message="Rate unavailable. This saves with no credit until it has one."
+        message="Rate unavailable, so this saves with no credit"
         value={formatCents(0)}
       />
     );

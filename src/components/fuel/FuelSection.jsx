@@ -18,7 +18,9 @@ import { FuelEntryRow } from './FuelEntryRow';
 
 function NoFuelState({ isDraft, onAdd }) {
   if (!isDraft) {
-    return <EmptyState icon={Fuel} title="No fuel" message="This period has no fuel entries." />;
+    return (
+      <EmptyState icon={Fuel} title="No fuel entries" message="Reopen this period to add some." />
+    );
   }
   return (
     <EmptyState
@@ -26,7 +28,7 @@ function NoFuelState({ isDraft, onAdd }) {
       title="No fuel entries yet"
       message="Registered for fuel tax credits? Add fuel used in machinery, in heavy vehicles or off public roads."
     >
-      <Button label="Add fuel entry" icon={Plus} onPress={onAdd} />
+      <Button label="Add" icon={Plus} onPress={onAdd} />
     </EmptyState>
   );
 }

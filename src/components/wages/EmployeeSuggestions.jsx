@@ -11,20 +11,24 @@ import { formatPaySettings } from './pay-run-options';
 
 /** The business's earlier employees. A tap sets the form values of `getPrefill(lastPay)`. */
 export function EmployeeSuggestions({ businessId, getPrefill }) {
-  const { setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const [text, date] = useWatch({ name: ['employeeLabel', 'date'] });
-  const [chosenLabel, setChosenLabel] = useState(text || null);
+  const [lastPrefill, setLastPrefill] = useState({ employeeLabel: text || null });
   const { payRuns } = useRecentLines(businessId);
   const employees = useMemo(() => listEmployees(payRuns), [payRuns]);
 
   function applyLastPay(lastPay) {
-    Object.entries(getPrefill(lastPay)).forEach(([name, value]) =>
+    const prefill = getPrefill(lastPay);
+    const gross = getValues('gross');
+    const isGrossTyped = gross !== '' && gross !== lastPrefill.gross;
+    Object.entries(isGrossTyped ? { ...prefill, gross } : prefill).forEach(([name, value]) =>
       setValue(name, value, { shouldDirty: true, shouldValidate: true }),
     );
-    setChosenLabel(lastPay.employeeLabel);
+    setLastPrefill(prefill);
     Keyboard.dismiss();
   }
 
+  const chosenLabel = lastPrefill.employeeLabel;
   const suggestions = suggestLastPays(employees, { text, chosenLabel, date }).map(lastPay => ({
     key: lastPay.id,
     title: lastPay.employeeLabel,

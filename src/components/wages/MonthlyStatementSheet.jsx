@@ -10,9 +10,7 @@ export function MonthlyStatementSheet({ title, dueText, labels, onDismiss }) {
   const codes = ['W1', 'W2', ...['W4', 'W3'].filter(code => labels[code] > 0), 'W5'];
   return (
     <Sheet title={title} onDismiss={onDismiss}>
-      <SheetBody
-        header={<AppText color="secondaryText">{dueText}. These are the amounts to enter.</AppText>}
-      >
+      <SheetBody header={<AppText color="secondaryText">{dueText}</AppText>}>
         {codes.map(getLabel).map(({ code, name, explanation }) => (
           <ListRow
             key={code}

@@ -7,21 +7,26 @@ import { formatDate } from '../../lib/dates';
 import { Field } from '../forms/Field';
 import { useChoiceField } from '../forms/use-choice-field';
 import { useErrorRefresh } from '../forms/use-error-refresh';
+import { AmountText } from '../ui/AmountText';
 import { Badge } from '../ui/Badge';
 import { RowCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { formatWithheld } from './pay-run-options';
 
+const WITHHELD_MAX_WIDTH = 130;
 const ICON_BY_STATUS = { selected: SquareCheck, skipped: Square, existing: SquareMinus };
 
-function PayDateRow({ date, status, onToggle }) {
+function PayDateRow({ date, status, withheldCents, onToggle }) {
   const title = formatDate(date, 'weekday');
   const isSelected = status === 'selected';
   const isExisting = status === 'existing';
+  const withheldText = isSelected && withheldCents !== null ? formatWithheld(withheldCents) : '';
   return (
     <ListRow
       role="checkbox"
       aria-label={isExisting ? `${title}, already entered` : title}
+      accessibilityHint={withheldText}
       aria-checked={isSelected}
       disabled={isExisting}
       leading={
@@ -34,7 +39,13 @@ function PayDateRow({ date, status, onToggle }) {
       title={title}
       titleColor={isSelected ? 'text' : 'secondaryText'}
       trailing={
-        !isSelected && <Badge label={isExisting ? 'Already entered' : 'Left out'} tone="neutral" />
+        isSelected ? (
+          <AmountText variant="caption" color="secondaryText" maxWidth={WITHHELD_MAX_WIDTH}>
+            {withheldText}
+          </AmountText>
+        ) : (
+          <Badge label={isExisting ? 'Already entered' : 'Left out'} tone="neutral" />
+        )
       }
       onPress={() => onToggle(date)}
     />
@@ -43,7 +54,7 @@ function PayDateRow({ date, status, onToggle }) {
 
 const MemoisedPayDateRow = memo(PayDateRow);
 
-/** A checkbox for each of `plannedDates`, from `planPayDates`. It edits the field `skippedDates`. */
+/** A checkbox for each of `plannedDates`, from `previewRepeatedPay`. It edits `skippedDates`. */
 export function PayDatesField({ plannedDates }) {
   const { getValues, setValue } = useFormContext();
   const { fieldRef, error } = useChoiceField({ name: 'skippedDates' });
@@ -60,7 +71,7 @@ export function PayDatesField({ plannedDates }) {
   );
   const hint =
     plannedDates.length > 0
-      ? 'Untick a date with no pay, or a different one.'
+      ? 'Untick any that had no pay or a different amount.'
       : 'Choose the first pay date to see them.';
 
   return (
@@ -68,8 +79,8 @@ export function PayDatesField({ plannedDates }) {
       <Field ref={fieldRef} label="Pay dates" hint={hint} error={error} />
       {plannedDates.length > 0 && (
         <RowCard>
-          {plannedDates.map(({ date, status }) => (
-            <MemoisedPayDateRow key={date} date={date} status={status} onToggle={toggleDate} />
+          {plannedDates.map(plannedDate => (
+            <MemoisedPayDateRow key={plannedDate.date} {...plannedDate} onToggle={toggleDate} />
           ))}
         </RowCard>
       )}

@@ -7,8 +7,11 @@ import { WithholdingOptions } from './WithholdingOptions';
 
 const GROSS_HINT = `Before tax, without super. Adds to ${formatLabelName('W1')}.`;
 
-/** The fields of one employee's pay. `preview` comes from `previewPay`. */
-export function PayFields({ businessId, dateField, getPrefill, preview }) {
+/**
+ * The fields of one employee's pay. `preview` comes from `previewPay`. The optional `result`
+ * follows the gross pay, to stay in view while that is typed.
+ */
+export function PayFields({ businessId, dateField, getPrefill, preview, result }) {
   return (
     <>
       <FieldRow>
@@ -23,6 +26,7 @@ export function PayFields({ businessId, dateField, getPrefill, preview }) {
       </FieldRow>
       <EmployeeSuggestions businessId={businessId} getPrefill={getPrefill} />
       <GrossPayCard hint={GROSS_HINT} />
+      {result}
       <WithholdingOptions preview={preview} />
     </>
   );

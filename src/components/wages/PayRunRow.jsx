@@ -1,17 +1,10 @@
-import { formatCents, formatDollars } from '../../lib/money';
+import { formatCents } from '../../lib/money';
 import { getWithheldCents } from '../../lib/tax/withholding';
 import { getInitials } from '../../lib/text';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Tile } from '../ui/Tile';
-import { formatPaySettings } from './pay-run-options';
-
-function formatWithheld(cents) {
-  if (cents === null) {
-    return 'Tax not entered';
-  }
-  return `${cents % 100 === 0 ? formatDollars(cents) : formatCents(cents)} withheld`;
-}
+import { formatPaySettings, formatWithheld } from './pay-run-options';
 
 export function PayRunRow({ line, ...rowProps }) {
   return (

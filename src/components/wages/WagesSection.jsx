@@ -17,7 +17,9 @@ import { PayRunRow } from './PayRunRow';
 
 function NoWagesState({ isDraft, onAdd }) {
   if (!isDraft) {
-    return <EmptyState icon={Users} title="No wages" message="This period has no pay runs." />;
+    return (
+      <EmptyState icon={Users} title="No pay runs" message="Reopen this period to add some." />
+    );
   }
   return (
     <EmptyState
@@ -25,7 +27,7 @@ function NoWagesState({ isDraft, onAdd }) {
       title="No pay runs yet"
       message="Add what you paid staff, and Tallyroo works out the tax. No staff? Skip this."
     >
-      <Button label="Add pay run" icon={Plus} onPress={onAdd} />
+      <Button label="Add" icon={Plus} onPress={onAdd} />
     </EmptyState>
   );
 }

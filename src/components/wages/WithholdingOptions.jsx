@@ -51,7 +51,7 @@ export function WithholdingOptions({ preview }) {
             name="withheldOverride"
             label="Tax withheld"
             placeholder={formatPlainAmount(tableCents)}
-            hint="Only if the payslip shows a different amount."
+            hint="Leave empty unless the payslip differs."
           />
         )}
       </MoreOptions>

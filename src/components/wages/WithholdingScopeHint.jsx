@@ -1,5 +1,5 @@
 import { Hint } from '../ui/Hint';
 
 export function WithholdingScopeHint() {
-  return <Hint>Medicare levy adjustments and tax offsets aren’t included.</Hint>;
+  return <Hint>Excludes Medicare levy adjustments and tax offsets.</Hint>;
 }

@@ -1,3 +1,5 @@
+import { formatCents, formatDollars } from '../../lib/money';
+
 export const FREQUENCY_OPTIONS = [
   { value: 'weekly', label: 'Weekly' },
   { value: 'fortnightly', label: 'Fortnightly' },
@@ -50,4 +52,12 @@ export function formatPaySettings({ frequency, payeeType, taxFreeThreshold, hasS
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Formats cents as `$283 withheld`, with decimals only for an amount that has cents. */
+export function formatWithheld(cents) {
+  if (cents === null) {
+    return 'Tax not entered';
+  }
+  return `${cents % 100 === 0 ? formatDollars(cents) : formatCents(cents)} withheld`;
 }

@@ -48,7 +48,7 @@ export function FuelEntryFormScreen() {
         autoFocus={entry.litres === undefined}
       />
       <FuelResult preview={preview} />
-      <Hint>To claim the GST on this fuel, also add it as a purchase under GST.</Hint>
+      <Hint>To claim this fuel’s GST, also add it as a purchase.</Hint>
     </LineForm>
   );
 }

@@ -51,8 +51,8 @@ export function PayRunFormScreen() {
         dateField={<DateField name="date" label="Date paid" period={period} />}
         getPrefill={hasInitialPay ? pickEmployeeLabel : toPrefilledValues}
         preview={preview}
+        result={<PayResult preview={preview} />}
       />
-      <PayResult preview={preview} />
       <WithholdingScopeHint />
     </LineForm>
   );
