@@ -70,6 +70,7 @@ export function CardList({
 
   return (
     <FlashList
+      tabIndex={0}
       data={cells}
       renderItem={renderCell}
       keyExtractor={getCellKey}
