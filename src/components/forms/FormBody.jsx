@@ -1,6 +1,6 @@
 import { createContext, use, useMemo, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '../../theme/tokens';
 
@@ -9,13 +9,15 @@ const CARET_CLEARANCE = sizes.actionBar + 48;
 
 const FormBodyContext = createContext(null);
 
-/** Provides `form` to the fields in `children`, and scrolls them clear of the keyboard. */
-export function FormBody({ form, isReadOnly = false, children }) {
+/**
+ * Provides `form` to the fields in `children`, and scrolls them clear of the keyboard.
+ * `extraClearance` is the height, in points, of anything else that is pinned above Save.
+ */
+export function FormBody({ form, isReadOnly = false, extraClearance = 0, children }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const contextValue = useMemo(() => {
     function scrollToView(view) {
-      Keyboard.dismiss();
       view.measureLayout(contentRef.current, (left, top) => scrollRef.current.scrollTo({ y: top }));
     }
     return { isReadOnly, scrollToView };
@@ -27,11 +29,15 @@ export function FormBody({ form, isReadOnly = false, children }) {
         <KeyboardAwareScrollView
           ref={scrollRef}
           tabIndex={isReadOnly ? 0 : undefined}
-          bottomOffset={CARET_CLEARANCE}
+          bottomOffset={CARET_CLEARANCE + extraClearance}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <View ref={contentRef} collapsable={false} style={styles.fields}>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.fields, { paddingBottom: extraClearance }]}
+          >
             {children}
           </View>
         </KeyboardAwareScrollView>

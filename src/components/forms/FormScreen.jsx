@@ -1,16 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { useAction } from '../ui/use-action';
 import { FormBody } from './FormBody';
 
+/** At the default text size, a shorter window has no room for fields above a pinned result. */
+const MIN_HEIGHT_FOR_PINNED_RESULT = 700;
+const PINNED_RESULT_HEIGHT = 78;
+
 /**
  * A screen for `form`, with Save pinned above the keyboard. `onSave(values)` receives the schema's
  * output; if it rejects, a toast shows and the form keeps its values. `secondarySave` is an optional
- * `{ label, onSave }`. Other props go to `Screen`.
+ * `{ label, onSave }`. `result` is an optional element that stays in view above Save where there is
+ * room, and otherwise follows the fields. Other props go to `Screen`.
  */
 export function FormScreen({
   form,
@@ -18,12 +26,17 @@ export function FormScreen({
   saveLabel = 'Save',
   secondarySave,
   isReadOnly = false,
+  result,
   children,
   ...screenProps
 }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { runAction, isRunning } = useAction();
+  const { height, fontScale } = useWindowDimensions();
+  const isResultPinned =
+    Boolean(result) && !isReadOnly && height / fontScale >= MIN_HEIGHT_FOR_PINNED_RESULT;
 
   async function submitForm(saveValues) {
     // A saved form can still be tapped while it slides away.
@@ -34,6 +47,7 @@ export function FormScreen({
 
   const footer = (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      {isResultPinned && <View style={styles.result}>{result}</View>}
       <ActionBar>
         {secondarySave && (
           <Button
@@ -48,9 +62,24 @@ export function FormScreen({
   );
   return (
     <Screen hasCloseButton footer={isReadOnly ? null : footer} {...screenProps}>
-      <FormBody form={form} isReadOnly={isReadOnly}>
+      <FormBody
+        form={form}
+        isReadOnly={isReadOnly}
+        extraClearance={isResultPinned ? PINNED_RESULT_HEIGHT : 0}
+      >
         {children}
+        {!isResultPinned && result}
       </FormBody>
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    result: {
+      backgroundColor: colors.background,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+    },
+  }),
+);

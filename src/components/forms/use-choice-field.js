@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useFormBody } from './FormBody';
 
 /**
@@ -11,7 +12,12 @@ export function useChoiceField({ name, onChange }) {
   const { isReadOnly, scrollToView } = useFormBody();
   const fieldRef = useRef(null);
   const { ref: registerFocusTarget } = field;
-  useImperativeHandle(registerFocusTarget, () => ({ focus: () => scrollToView(fieldRef.current) }));
+  useImperativeHandle(registerFocusTarget, () => ({
+    focus() {
+      Keyboard.dismiss();
+      scrollToView(fieldRef.current);
+    },
+  }));
 
   function selectValue(value) {
     field.onChange(value);

@@ -24,9 +24,9 @@ function getTitleVerb(line, isReadOnly) {
  *
  * `lineRoute` comes from `useLineRoute`. After "Save, add another" the form takes
  * `getNextFormValues(formValues)`, which must clear a required field so that a double tap saves
- * once, and focuses `firstFieldName`.
+ * once, and focuses `firstFieldName`. `result` goes to `FormScreen`.
  */
-export function LineForm({ lineRoute, form, getNextFormValues, firstFieldName, children }) {
+export function LineForm({ lineRoute, form, getNextFormValues, firstFieldName, result, children }) {
   const { lineType, period, line } = lineRoute;
   const navigation = useNavigation();
   const route = useRoute();
@@ -83,6 +83,7 @@ export function LineForm({ lineRoute, form, getNextFormValues, firstFieldName, c
       subtitle={formatPeriodName(period)}
       headerActions={headerActions}
       form={form}
+      result={result}
       isReadOnly={isReadOnly}
       onSave={saveAndClose}
       secondarySave={line ? null : { label: 'Save, add another', onSave: saveAndReset }}
