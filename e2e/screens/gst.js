@@ -1,10 +1,7 @@
+import { fillField } from '../support/fields';
 import { clickButton, openWorkspace } from '../support/navigation';
 
 const openExtremePeriod = page => openWorkspace(page, { businessName: 'Woolloomooloo' });
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function openPurchaseForm(page, amountText) {
   await openWorkspace(page);
@@ -77,6 +74,7 @@ export const screens = [
     showScreen: async page => {
       await openPurchaseForm(page, '77,000');
       await chooseCategory(page, 'Car purchase');
+      await clickButton(page, 'Work it out from kilometres');
       await clickButton(page, 'Save');
     },
   },

@@ -1,4 +1,5 @@
-import { clickButton, openWorkspace } from '../support/navigation';
+import { fillField } from '../support/fields';
+import { clickButton, clickTab, openBusiness, openWorkspace } from '../support/navigation';
 
 function openInstalments(page, options) {
   return openWorkspace(page, { ...options, tab: 'Instalments' });
@@ -6,10 +7,15 @@ function openInstalments(page, options) {
 
 export const screens = [
   {
-    name: 'instalments-section',
-    demo: 'standard',
-    showScreen: page =>
-      openInstalments(page, { businessName: 'Redgum Haulage', periodName: 'December 2026' }),
+    name: 'instalments-section-carried-forward',
+    demo: 'extreme',
+    showScreen: async page => {
+      await openBusiness(page, 'Woolloomooloo');
+      await clickButton(page, 'New period');
+      await page.getByRole('radio', { name: /^Jan–Mar 2027/ }).click();
+      await clickButton(page, 'Create draft');
+      await clickTab(page, 'Instalments');
+    },
   },
   {
     name: 'instalments-section-extreme',
@@ -36,7 +42,7 @@ export const screens = [
       await openInstalments(page);
       await clickButton(page, 'Edit instalment');
       await page.getByRole('switch', { name: 'Vary the amount' }).click();
-      await page.getByRole('textbox', { name: /^T8/ }).fill('8,000');
+      await fillField(page, 'T8 · Estimated tax for the year', '8,000');
       await clickButton(page, /^Use \$/);
     },
   },

@@ -15,6 +15,9 @@ import { Sheet, SheetBody } from '../ui/Sheet';
 import { Tile } from '../ui/Tile';
 import { CategoryTile } from './CategoryTile';
 
+/** The rows of each section in the first render, so that the sheet opens without drawing them all. */
+const INITIAL_ROW_LIMIT = 4;
+
 function CategoryRow({ category, isSelected, onSelect }) {
   const subtitle = `${GST_STATUS_NAMES[category.gstStatus]} · ${category.hint}`;
   return (
@@ -34,12 +37,13 @@ function CategoryRow({ category, isSelected, onSelect }) {
 function CategorySheetBody({ direction, recentCategoryIds, selectedId, onSelect, onClear }) {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_LIMIT);
   const sectionElements = useMemo(
     () =>
       listCategorySections({ direction, recentCategoryIds, query: deferredQuery }).map(section => (
         <Fragment key={section.title}>
           <SectionHeading style={styles.heading}>{section.title}</SectionHeading>
-          {section.categories.map(category => (
+          {section.categories.slice(0, rowLimit).map(category => (
             <CategoryRow
               key={category.id}
               category={category}
@@ -49,7 +53,7 @@ function CategorySheetBody({ direction, recentCategoryIds, selectedId, onSelect,
           ))}
         </Fragment>
       )),
-    [direction, recentCategoryIds, deferredQuery, selectedId, onSelect],
+    [direction, recentCategoryIds, deferredQuery, rowLimit, selectedId, onSelect],
   );
 
   return (

@@ -35,7 +35,7 @@ export function InstalmentDetails({ period }) {
         <Banner
           icon={History}
           tone="warning"
-          message={`Copied from an earlier period. Does your BAS show the same ${instalmentMethod}?`}
+          message={`Copied from last time. Same ${instalmentMethod} on this BAS?`}
           actionLabel="Confirm"
           onPress={confirmInstalment}
         />

@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { findCategory } from '../../lib/categories';
 import {
   indexDescriptions,
@@ -12,6 +12,7 @@ import {
   KIND_NAMES,
 } from '../../lib/transactions/transaction-text';
 import { spacing } from '../../theme/tokens';
+import { useFormBody } from '../forms/FormBody';
 import { SuggestionList } from '../forms/SuggestionList';
 import { TextField } from '../forms/TextField';
 import { TransactionTile } from './TransactionTile';
@@ -23,8 +24,10 @@ function describeSettings(transaction) {
 }
 
 /** Offers `recentTransactions` that match the typed `description`. A tap calls `onSelect(transaction)`. */
-export function DescriptionField({ description, recentTransactions, onSelect }) {
+export function DescriptionField({ description, canSuggest, recentTransactions, onSelect }) {
   const { setValue } = useFormContext();
+  const { scrollToView } = useFormBody();
+  const fieldRef = useRef(null);
   const [isTyping, setIsTyping] = useState(false);
   const index = useMemo(() => indexDescriptions(recentTransactions), [recentTransactions]);
 
@@ -38,15 +41,25 @@ export function DescriptionField({ description, recentTransactions, onSelect }) 
     onSelect(transaction);
   }
 
-  const suggestions = suggestTransactions(index, isTyping ? description : '').map(transaction => ({
+  const query = canSuggest && isTyping ? description : '';
+  const suggestions = suggestTransactions(index, query).map(transaction => ({
     key: transaction.id,
     leading: <TransactionTile transaction={{ ...transaction, refundType: null }} />,
     title: transaction.description,
     subtitle: describeSettings(transaction),
     onPress: () => selectTransaction(transaction),
   }));
+
+  // The keyboard would otherwise cover the list.
+  const hasSuggestions = suggestions.length > 0;
+  useEffect(() => {
+    if (hasSuggestions && Keyboard.isVisible()) {
+      scrollToView(fieldRef.current);
+    }
+  }, [hasSuggestions, scrollToView]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <TextField
         name="description"
         label="Description"

@@ -1,11 +1,8 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useRateTable } from '../../contexts/ServicesContext';
 import { formatCents } from '../../lib/money';
 import { describeTransactionEffect } from '../../lib/tax/describe-transaction';
-import { isTaxInvoiceRequired, TAX_INVOICE_THRESHOLD_CENTS } from '../../lib/tax/tax-invoice';
 import { isGstUnderReview } from '../../lib/transactions/form-values';
 import { ResultLine } from '../lines/ResultLine';
-import { Hint } from '../ui/Hint';
 
 const PROMPT_BY_FIELD_NAME = {
   amount: 'Enter an amount to see what it does to your BAS',
@@ -26,19 +23,11 @@ export function TransactionResult({ parseResult }) {
   }
   const { labelCode, cents, text } = describeTransactionEffect(transaction, rateTable);
   return (
-    <>
-      <ResultLine
-        code={labelCode}
-        message={text}
-        value={labelCode && formatCents(cents)}
-        tone={labelCode ? 'primary' : 'neutral'}
-      />
-      {isTaxInvoiceRequired(transaction, rateTable) && (
-        <Hint icon={ReceiptText}>
-          Keep the tax invoice. You need one to claim GST on a purchase over{' '}
-          {formatCents(TAX_INVOICE_THRESHOLD_CENTS)}.
-        </Hint>
-      )}
-    </>
+    <ResultLine
+      code={labelCode}
+      message={text}
+      value={labelCode && formatCents(cents)}
+      tone={labelCode ? 'primary' : 'neutral'}
+    />
   );
 }

@@ -17,7 +17,7 @@ export const HINT_BY_GST_STATUS = {
 const INVOICE_WORDING = {
   amountLabel: 'Invoice amount',
   dateLabel: 'Invoice date',
-  dateHint: 'Or first payment, if earlier',
+  dateHint: 'If a payment came before the invoice, use its date.',
 };
 const WORDING_BY_BASIS = {
   cash: {
@@ -31,7 +31,7 @@ const WORDING_BY_BASIS = {
     refund: {
       amountLabel: 'Amount credited or written off',
       dateLabel: 'Adjustment date',
-      dateHint: 'Credit note or write-off',
+      dateHint: 'Use the date of the credit note or write-off.',
     },
   },
 };

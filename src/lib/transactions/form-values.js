@@ -85,7 +85,9 @@ export function resetHiddenValues(values) {
 
 function getBusinessUseFor(category, values, recentTransactions) {
   if (category?.asksBusinessUse) {
-    const latestLine = recentTransactions.find(({ categoryId }) => categoryId === category.id);
+    const latestLine = recentTransactions.find(
+      ({ categoryId, needsReview }) => categoryId === category.id && !needsReview,
+    );
     return latestLine ? String(latestLine.businessUsePercent) : values.businessUsePercent;
   }
   const wasSetForCategory = findCategory(values.categoryId)?.asksBusinessUse;

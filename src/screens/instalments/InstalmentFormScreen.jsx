@@ -55,6 +55,7 @@ export function InstalmentFormScreen({ route }) {
       form={form}
       isReadOnly={isReadOnly}
       onSave={saveInstalment}
+      result={<InstalmentResult values={values} />}
     >
       <FinalisedBanner period={period} />
       <InstalmentMonthHint period={period} />
@@ -90,7 +91,6 @@ export function InstalmentFormScreen({ route }) {
           <SelectField {...getLabelFieldProps('T4')} options={REASON_OPTIONS} />
         </>
       )}
-      <InstalmentResult values={values} />
       {isVaried && (
         <Hint>The ATO can charge interest if you vary to less than 85% of your real tax.</Hint>
       )}

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
 import { CategoryField } from '../../components/categories/CategoryField';
 import { DateField } from '../../components/forms/DateField';
 import { Field, FieldRow } from '../../components/forms/Field';
@@ -7,7 +5,6 @@ import { FigureField } from '../../components/forms/FigureField';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { SelectField } from '../../components/forms/SelectField';
 import { SwitchField } from '../../components/forms/SwitchField';
-import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { LineForm } from '../../components/lines/LineForm';
 import { useLineRoute } from '../../components/lines/use-line-route';
 import { DescriptionField } from '../../components/transactions/DescriptionField';
@@ -18,49 +15,20 @@ import {
   HINT_BY_GST_STATUS,
   KIND_OPTIONS,
 } from '../../components/transactions/transaction-wording';
+import { TaxInvoiceHint } from '../../components/transactions/TaxInvoiceHint';
 import { TransactionOptions } from '../../components/transactions/TransactionOptions';
 import { TransactionResult } from '../../components/transactions/TransactionResult';
+import { useTransactionForm } from '../../components/transactions/use-transaction-form';
 import { RowCard } from '../../components/ui/Card';
-import { useRecordState } from '../../contexts/RecordsContext';
-import { useRateTable, useToday } from '../../contexts/ServicesContext';
 import { useRecentLines } from '../../contexts/use-recent-lines';
 import { findCategory } from '../../lib/categories';
-import { clampDateToRange } from '../../lib/period-dates';
-import { createTransactionFormSchema } from '../../lib/schemas/transaction-form';
 import {
   getChangesForCategory,
   getChangesForKind,
   getChangesForSuggestion,
   getFieldVisibility,
   getNextTransactionValues,
-  toTransactionFormValues,
 } from '../../lib/transactions/form-values';
-
-function useTransactionForm({ period, line, initialLine }) {
-  const rateTable = useRateTable();
-  const today = useToday();
-  const periodTransactions = useRecordState(
-    state => state.linesByPeriodId[period.id]?.transactions,
-  );
-  const schema = useMemo(
-    () => createTransactionFormSchema({ rateTable, period, line, periodTransactions }),
-    [rateTable, period, line, periodTransactions],
-  );
-  const form = useSchemaForm(
-    schema,
-    toTransactionFormValues({ date: clampDateToRange(today, period), ...(line ?? initialLine) }),
-  );
-  const values = useWatch({ control: form.control });
-
-  function applyChanges(changes) {
-    Object.entries(changes).forEach(([name, value]) =>
-      form.setValue(name, value, { shouldDirty: true }),
-    );
-    form.clearErrors(Object.keys(changes));
-  }
-
-  return { form, values, parseResult: schema.safeParse(values), applyChanges };
-}
 
 export function TransactionFormScreen() {
   const lineRoute = useLineRoute('transactions');
@@ -80,6 +48,7 @@ export function TransactionFormScreen() {
       form={form}
       getNextFormValues={getNextTransactionValues}
       firstFieldName="amount"
+      result={<TransactionResult parseResult={parseResult} />}
     >
       {line && (
         <ReviewQuestions
@@ -108,10 +77,11 @@ export function TransactionFormScreen() {
       </RowCard>
       <DescriptionField
         description={values.description}
+        canSuggest={!line}
         recentTransactions={recentTransactions}
         onSelect={transaction => applyChanges(getChangesForSuggestion(transaction))}
       />
-      <Field hint={category?.hint}>
+      <Field hint={[category?.hint, dateHint].filter(Boolean).join(' ')}>
         <FieldRow>
           <CategoryField
             category={category}
@@ -119,7 +89,7 @@ export function TransactionFormScreen() {
             recentTransactions={recentTransactions}
             onChange={changeCategory}
           />
-          <DateField name="date" label={dateLabel} hint={dateHint} period={period} />
+          <DateField name="date" label={dateLabel} period={period} />
         </FieldRow>
       </Field>
       <SelectField
@@ -131,7 +101,7 @@ export function TransactionFormScreen() {
         options={GST_STATUS_OPTIONS}
       />
       <TransactionOptions values={values} gstBasis={period.gstBasis} />
-      <TransactionResult parseResult={parseResult} />
+      {parseResult.success && <TaxInvoiceHint transaction={parseResult.data} />}
     </LineForm>
   );
 }

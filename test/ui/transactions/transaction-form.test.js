@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildPurchase } from '../../builders';
+import { buildPurchase, buildSale } from '../../builders';
 import { renderWorkspace } from '../../support/render-app';
 import {
   enterText,
@@ -143,4 +143,19 @@ test('claims the GST of an imported payment once it has a category', async () =>
   expect(await readTransactions(app)).toMatchObject([
     { gstCents: 10_00, needsReview: false, importKey: 'row-1' },
   ]);
+});
+
+test('closes the form before the fees of a payout are entered', async () => {
+  const payout = buildSale({
+    importKey: 'row-1',
+    payeeKey: 'rides',
+    categoryId: 'rideshareFares',
+    reviewReasons: ['fees'],
+  });
+  await renderWorkspace({ period: { transactions: [payout] } });
+  await pressButton(/Kitchen shelves/);
+
+  await pressButton('Enter the fees taken out, unanswered');
+
+  expect(screen.queryByText('Edit transaction', { includeHiddenElements: true })).toBeNull();
 });
