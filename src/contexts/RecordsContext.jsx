@@ -2,6 +2,7 @@ import { createContext, use, useMemo, useState, useSyncExternalStore } from 'rea
 import { compareDates } from '../lib/dates';
 import { createRepositories } from '../storage/create-repositories';
 import { useRateTable, useServices } from './ServicesContext';
+import { useRetainedValue } from './use-retained-value';
 
 const RecordsContext = createContext(null);
 
@@ -36,14 +37,8 @@ export function usePeriods() {
   return useRecordState(state => state.periods);
 }
 
-/** A screen stays mounted while it closes, so it keeps the last value of a deleted record. */
 function useRetainedRecord(selectRecord) {
-  const record = useRecordState(selectRecord);
-  const [lastRecord, setLastRecord] = useState(record);
-  if (record && record !== lastRecord) {
-    setLastRecord(record);
-  }
-  return record ?? lastRecord;
+  return useRetainedValue(useRecordState(selectRecord));
 }
 
 /** Returns undefined when no business has had `businessId` since the caller mounted. */

@@ -8,6 +8,7 @@ import { BusinessFormScreen } from '../screens/businesses/BusinessFormScreen';
 import { CompareScreen } from '../screens/businesses/CompareScreen';
 import { FuelEntryFormScreen } from '../screens/fuel/FuelEntryFormScreen';
 import { ImportReviewScreen } from '../screens/import/ImportReviewScreen';
+import { ImportRuleFormScreen } from '../screens/import/ImportRuleFormScreen';
 import { ImportRulesScreen } from '../screens/import/ImportRulesScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { InstalmentFormScreen } from '../screens/instalments/InstalmentFormScreen';
@@ -74,6 +75,7 @@ export function RootNavigator() {
               <Stack.Screen name="FuelEntryForm" component={FuelEntryFormScreen} />
               <Stack.Screen name="ManualEntryForm" component={ManualEntryFormScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="ImportRuleForm" component={ImportRuleFormScreen} />
             </Stack.Group>
           </>
         ) : (

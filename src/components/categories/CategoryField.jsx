@@ -4,8 +4,14 @@ import { Field } from '../forms/Field';
 import { PickerButton } from '../forms/PickerButton';
 import { CategorySheet } from './CategorySheet';
 
-/** Shows `category`, which may be null, and calls `onChange` with another category or null. */
-export function CategoryField({ category, kind, recentTransactions, onChange }) {
+/** Shows `category`, and calls `onChange` with another. Both may be null unless `isRequired`. */
+export function CategoryField({
+  category,
+  kind,
+  recentTransactions = [],
+  isRequired = false,
+  onChange,
+}) {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectCategory(selectedCategory) {
@@ -29,7 +35,7 @@ export function CategoryField({ category, kind, recentTransactions, onChange }) 
           recentCategoryIds={listRecentCategoryIds(recentTransactions, kind)}
           selectedId={category?.id}
           onSelect={selectCategory}
-          onClear={category ? () => selectCategory(null) : undefined}
+          onClear={category && !isRequired ? () => selectCategory(null) : undefined}
           onDismiss={() => setIsOpen(false)}
         />
       )}

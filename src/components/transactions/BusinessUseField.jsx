@@ -44,7 +44,10 @@ function DistanceFields() {
   );
 }
 
-export function BusinessUseField({ categoryId }) {
+export function BusinessUseField({
+  categoryId,
+  hint = 'Enter the full amount above. You claim only this share.',
+}) {
   const { isReadOnly } = useFormBody();
   const [isDistanceOpen, setIsDistanceOpen] = useState(false);
   const canUseDistance = isVehicleCategory(categoryId) && !isReadOnly;
@@ -53,7 +56,7 @@ export function BusinessUseField({ categoryId }) {
       <TextField
         name="businessUsePercent"
         label="Business use"
-        hint="Enter the full amount above. You claim only this share."
+        hint={hint}
         suffix="%"
         inputMode="numeric"
         selectTextOnFocus

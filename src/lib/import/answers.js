@@ -32,6 +32,24 @@ function isClaimablePurchase({ kind, gstStatus, categoryId }) {
   return kind === 'purchase' && gstStatus === 'taxable' && categoryId !== null;
 }
 
+/** Returns those of `transactions` that share an answer of type `receiptGst`. */
+export function selectReceiptPurchases(transactions) {
+  return preferPending(transactions.filter(isClaimablePurchase), 'receiptGst');
+}
+
+/** Returns those of `transactions` that share an answer of type `fees`. */
+export function selectFeeSales(transactions) {
+  return preferPending(transactions.filter(isReportedSale), 'fees');
+}
+
+/** Whether no purchase awaits its receipt, and at least one has GST of a full eleventh. */
+export function hasFullGst(transactions) {
+  return selectReceiptPurchases(transactions).some(
+    ({ invoiceGstCents, reviewReasons }) =>
+      invoiceGstCents === null && !reviewReasons.includes('receiptGst'),
+  );
+}
+
 /** Applies `choice` and keeps what is already known of the fees, invoice date and refund type. */
 function recategoriseTransaction(transaction, choice, { gstBasis, findFeeLine }) {
   const { gstStatus, reviewReasons } = transaction;
@@ -52,7 +70,7 @@ function recategoriseTransaction(transaction, choice, { gstBasis, findFeeLine })
 
 function answerCategory(transactions, { categoryId, businessUsePercent }, context) {
   const { asksBusinessUse } = findCategory(categoryId);
-  return transactions.map(transaction => {
+  return preferPending(transactions, 'category').map(transaction => {
     const percent = businessUsePercent ?? transaction.businessUsePercent;
     if (transaction.categoryId === categoryId) {
       return resolveReason(transaction, 'category', { businessUsePercent: percent });
@@ -84,7 +102,7 @@ function answerFullGst(transactions, { chargesFullGst }, context) {
 }
 
 function answerReceiptGst(transactions, { gstCents }, { rateTable }) {
-  const purchases = preferPending(transactions.filter(isClaimablePurchase), 'receiptGst');
+  const purchases = selectReceiptPurchases(transactions);
   const amount = sumBy(purchases, purchase => purchase.amount);
   const receipt = { amount, includesGst: true, invoiceGstCents: gstCents };
   if (isReceiptGstTooHigh(receipt, rateTable)) {
@@ -114,7 +132,7 @@ function createPayoutFee(sale, feeCents, { findFeeLine, rulesByGroupKey }) {
 
 /** Replaces any earlier fees, so that each sale less its fee always equals the bank's deposit. */
 function answerFees(transactions, { feeCents }, context) {
-  const sales = preferPending(transactions.filter(isReportedSale), 'fees');
+  const sales = selectFeeSales(transactions);
   const deposits = sales.map(sale => sale.amount - (context.findFeeLine(sale)?.amount ?? 0));
   const shares = allocateCents(feeCents, deposits);
   return sales.flatMap((sale, index) => {

@@ -62,7 +62,8 @@ export function answerImportPlan(plan, target, answer) {
     : result.plan;
 }
 
-function countRows(transactions) {
+/** Counts and dates cover bank rows. `reviewCount` also covers their fee lines. */
+export function countRows(transactions) {
   const totals = {
     rowCount: 0,
     categorisedCount: 0,

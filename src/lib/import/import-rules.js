@@ -50,9 +50,10 @@ function isSafeForAnyPayee(transaction) {
  * the group has no category, or names nobody and could match unrelated rows in the user's favour.
  */
 export function deriveRule({ businessId, previousRule, transactions, answer }) {
-  const categoryId = findSharedValue(transactions, 'categoryId') ?? previousRule?.categoryId;
-  const [transaction] = transactions;
-  if (!categoryId || (isAnonymousPayee(transaction.payeeKey) && !isSafeForAnyPayee(transaction))) {
+  const categoryId =
+    answer.categoryId ?? findSharedValue(transactions, 'categoryId') ?? previousRule?.categoryId;
+  const transaction = transactions.find(candidate => candidate.categoryId === categoryId);
+  if (!transaction || (isAnonymousPayee(transaction.payeeKey) && !isSafeForAnyPayee(transaction))) {
     return null;
   }
   const keptRule = previousRule?.categoryId === categoryId ? previousRule : undefined;

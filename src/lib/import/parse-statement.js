@@ -40,9 +40,8 @@ export function parseStatementTable(table, explicitMapping) {
   };
 }
 
-/** Runs both steps at once. Throws an AppError when the file is refused or has no usable row. */
-export function parseStatement(text, explicitMapping) {
-  const statement = parseStatementTable(readStatementTable(text), explicitMapping);
+/** Throws an AppError that names the cause when `statement` has no usable row. */
+export function checkUsableRows(statement) {
   if (statement.rows.length === 0) {
     throw new AppError(
       'noUsableRows',
@@ -50,5 +49,11 @@ export function parseStatement(text, explicitMapping) {
       statement.confirmationReasons[0].message,
     );
   }
+}
+
+/** Runs both steps at once. Throws an AppError when the file is refused or has no usable row. */
+export function parseStatement(text, explicitMapping) {
+  const statement = parseStatementTable(readStatementTable(text), explicitMapping);
+  checkUsableRows(statement);
   return statement;
 }

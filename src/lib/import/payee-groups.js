@@ -71,6 +71,16 @@ export function listPayeeGroups(transactions, choices) {
     .sort((first, second) => Math.abs(second.totalCents) - Math.abs(first.totalCents));
 }
 
+/** Returns a group of only the row with `importKey`, or undefined when `group` lacks that row. */
+export function narrowGroup(group, importKey) {
+  const transaction = group.transactions.find(candidate => candidate.importKey === importKey);
+  if (!transaction) {
+    return undefined;
+  }
+  const omittedKeys = new Set(group.includedTransactions.includes(transaction) ? [] : [importKey]);
+  return createGroup(group.key, [transaction], { rulesByGroupKey: new Map(), omittedKeys });
+}
+
 function describeCategory({ categoryId, status }) {
   if (categoryId === null) {
     return status === 'needsCategory' ? null : 'Several categories';

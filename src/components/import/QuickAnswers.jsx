@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { findGroupQuestion } from '../../lib/import/review-sections';
+import { listQuickCategories } from '../../lib/import/suggestions';
+import { spacing } from '../../theme/tokens';
+import { CategorySheet } from '../categories/CategorySheet';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Pill';
+import { useAnswerActions } from './use-answer-actions';
+
+const PROMPT_BY_REASON = {
+  receiptGst: 'Some of this may have no GST. What do the receipts show?',
+  fees: 'GST is due on the sale before fees. Were any taken out?',
+};
+
+function listChips(reason, group, actions) {
+  const { sendAnswer, selectCategory, openAnswerForm, openCategorySheet } = actions;
+  switch (reason) {
+    case 'receiptGst':
+      return [
+        { label: 'Enter the GST', onPress: () => openAnswerForm('receiptGst') },
+        {
+          label: 'Charges full GST',
+          onPress: () => sendAnswer({ type: 'fullGst', chargesFullGst: true }),
+        },
+      ];
+    case 'fees':
+      return [
+        { label: 'Enter the fees', onPress: () => openAnswerForm('fees') },
+        { label: 'No fees', onPress: () => sendAnswer({ type: 'fees', feeCents: 0 }) },
+      ];
+    default:
+      return [
+        ...listQuickCategories(group).map(category => ({
+          label: category.shortName,
+          onPress: () => selectCategory(category),
+        })),
+        { label: 'More', onPress: openCategorySheet },
+      ];
+  }
+}
+
+/** The chips that answer the first question of `group`. */
+export function QuickAnswers({ group }) {
+  const actions = useAnswerActions({ groupKey: group.key }, group);
+  const { reason, label } = findGroupQuestion(group);
+  const prompt = PROMPT_BY_REASON[reason];
+  return (
+    <>
+      <Divider bold />
+      {prompt && (
+        <AppText variant="caption" color="secondaryText" style={styles.prompt}>
+          {prompt}
+        </AppText>
+      )}
+      <View role="group" aria-label={`${group.payeeName}: ${label}`} style={styles.chips}>
+        {listChips(reason, group, actions).map(chip => (
+          <Chip key={chip.label} accessibilityHint={`For ${group.payeeName}`} {...chip} />
+        ))}
+      </View>
+      {actions.categorySheetProps && <CategorySheet {...actions.categorySheetProps} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  chips: {
+    columnGap: 6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: 6,
+  },
+});

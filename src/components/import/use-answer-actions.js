@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { hideToast } from '../ui/toasts';
+import { useAction } from '../ui/use-action';
+import { useAnswerSubmit } from './review-context';
+
+/**
+ * Returns the ways to answer for `selection`, whose rows are `group`. `categorySheetProps` is false
+ * while the caller's `CategorySheet` is closed.
+ */
+export function useAnswerActions(selection, group) {
+  const navigation = useNavigation();
+  const submitAnswer = useAnswerSubmit(selection);
+  const { runAction } = useAction();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function sendAnswer(answer) {
+    runAction(() => submitAnswer(answer));
+  }
+
+  function openAnswerForm(type) {
+    hideToast();
+    navigation.navigate('AnswerForm', { selection, type });
+  }
+
+  function openCategorySheet() {
+    hideToast();
+    setIsSheetOpen(true);
+  }
+
+  function selectCategory(category) {
+    setIsSheetOpen(false);
+    sendAnswer({ type: 'category', categoryId: category.id });
+  }
+
+  const categorySheetProps = isSheetOpen && {
+    title: group.payeeName,
+    direction: group.direction === 'in' ? 'income' : 'expense',
+    selectedId: group.categoryId,
+    onSelect: selectCategory,
+    onDismiss: () => setIsSheetOpen(false),
+  };
+  return { sendAnswer, selectCategory, openAnswerForm, openCategorySheet, categorySheetProps };
+}
