@@ -16,7 +16,7 @@ import {
 } from '../../contexts/RecordsContext';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
 import { suggestPeriodRange } from '../../lib/home/next-statement';
-import { getRangeCycle, getRangeForDate } from '../../lib/period-dates';
+import { formatPeriodName, getRangeCycle, getRangeForDate } from '../../lib/period-dates';
 import { createPeriodFormSchema, toPeriodFormValues } from '../../lib/schemas/period-form';
 
 export function PeriodFormScreen({ navigation, route }) {
@@ -36,6 +36,7 @@ export function PeriodFormScreen({ navigation, route }) {
   const form = useSchemaForm(createPeriodFormSchema(otherPeriods), initialValues);
   const leaveWithoutPrompt = useDiscardGuard(Boolean(period) && form.formState.isDirty);
   const [cycle, startDate] = useWatch({ control: form.control, name: ['cycle', 'startDate'] });
+  const selectedRange = getRangeForDate(startDate, cycle);
   const isRangeChanged = cycle !== initialValues.cycle || startDate !== initialValues.startDate;
 
   async function saveNewPeriod(values) {
@@ -52,7 +53,7 @@ export function PeriodFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={period ? 'Edit period' : 'New period'}
-      subtitle={business.name}
+      subtitle={`${formatPeriodName(selectedRange)} · ${business.name}`}
       form={form}
       onSave={period ? saveChanges : saveNewPeriod}
       saveLabel={period ? 'Save' : 'Create draft'}
@@ -65,9 +66,7 @@ export function PeriodFormScreen({ navigation, route }) {
       />
       {period && (
         <>
-          {isRangeChanged && (
-            <RangeChangeNotice periodId={periodId} range={getRangeForDate(startDate, cycle)} />
-          )}
+          {isRangeChanged && <RangeChangeNotice periodId={periodId} range={selectedRange} />}
           <GstBasisField />
           {cycle === 'quarterly' && <WithholdingCycleField />}
           <Hint>These settings apply to this period only.</Hint>
