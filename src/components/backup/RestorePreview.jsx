@@ -14,7 +14,7 @@ import { BackupDateCard } from './BackupDateCard';
 const LOSS_BANNER = {
   icon: TriangleAlert,
   tone: 'error',
-  message: 'This phone has changes that aren’t in the backup. Restoring loses them.',
+  message: 'Restoring will delete or overwrite some of the records on this phone.',
 };
 const NO_LOSS_BANNER = {
   icon: CircleCheck,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { formatRateDates } from '../../lib/rates/rate-coverage';
 import { formatBracketEarnings } from '../../lib/rates/rate-periods';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -27,7 +28,9 @@ export function EditionBrackets({ edition }) {
   }));
   const header = (
     <>
-      <AppText color="secondaryText">{formatRateDates(edition)}</AppText>
+      <AppText color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {formatRateDates(edition)}
+      </AppText>
       <SegmentedControl
         label="Tax scale"
         options={SCALE_OPTIONS}

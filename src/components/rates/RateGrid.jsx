@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, spacing, typography } from '../../theme/tokens';
+import { fitAmountFont } from '../ui/amount-fit';
 import { AmountText } from '../ui/AmountText';
 import { AppText } from '../ui/AppText';
 import { RowCard } from '../ui/Card';
 import { CurrentBadge } from './CurrentBadge';
 
-function GridRow({ label, values, isCurrent, valueTitles, columnWidth }) {
+function GridRow({ label, values, isCurrent, valueTitles, columnWidth, maxValueScale }) {
   const valueTexts = values.map((value, index) => `${valueTitles[index]} ${value}`);
   return (
     <View
@@ -28,7 +29,7 @@ function GridRow({ label, values, isCurrent, valueTitles, columnWidth }) {
         <AmountText
           key={valueTitles[index]}
           variant={isCurrent ? 'amount' : 'label'}
-          maxWidth={columnWidth}
+          maxFontSizeMultiplier={maxValueScale}
           style={[styles.valueCell, { width: columnWidth }]}
         >
           {value}
@@ -43,6 +44,14 @@ function GridRow({ label, values, isCurrent, valueTitles, columnWidth }) {
  * `columnWidth` points wide. Each of `rows` is `{ label, values, isCurrent }`.
  */
 export function RateGrid({ titles, rows, columnWidth }) {
+  const [longestValue] = rows
+    .flatMap(row => row.values)
+    .sort((first, second) => second.length - first.length);
+  const { maxFontSizeMultiplier } = fitAmountFont(
+    longestValue,
+    typography.amount.fontSize,
+    columnWidth,
+  );
   return (
     <RowCard>
       <View aria-hidden style={[styles.row, styles.header]}>
@@ -59,7 +68,13 @@ export function RateGrid({ titles, rows, columnWidth }) {
         ))}
       </View>
       {rows.map(row => (
-        <GridRow key={row.label} {...row} valueTitles={titles.slice(1)} columnWidth={columnWidth} />
+        <GridRow
+          key={row.label}
+          {...row}
+          valueTitles={titles.slice(1)}
+          columnWidth={columnWidth}
+          maxValueScale={maxFontSizeMultiplier}
+        />
       ))}
     </RowCard>
   );

@@ -24,7 +24,7 @@ export function RoundingSwitch() {
     <SwitchRow
       leading={<Tile icon={DollarSign} />}
       label="Round to whole dollars"
-      hint="The summary drops the cents, as the ATO’s form does"
+      hint="Summaries drop the cents, like the ATO’s form"
       value={isRunning ? pendingValue : storedValue}
       onChange={saveValue}
     />

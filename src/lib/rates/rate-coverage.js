@@ -2,6 +2,8 @@ import { formatDate, splitDate } from '../dates';
 import { isRateEffective } from '../tax/rate-dates';
 import { formatList } from '../text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const DATED_SERIES = [
   { field: 'fuelRates', name: 'fuel rates' },
   { field: 'withholdingScales', name: 'tax tables' },
@@ -26,7 +28,9 @@ export function getEffectiveDates(rateTable) {
 /** Formats dates as `3 Aug 2026 – 31 Jan 2027`, or `1 Jul – 2 Aug 2026` within one year. */
 export function formatRateDates({ from, to }) {
   const isSameYear = splitDate(from).year === splitDate(to).year;
-  return `${formatDate(from, isSameYear ? 'dayMonth' : 'full')} – ${formatDate(to)}`;
+  return [formatDate(from, isSameYear ? 'dayMonth' : 'full'), formatDate(to)]
+    .map(dateText => dateText.replace(/ /g, NO_BREAK_SPACE))
+    .join(' – ');
 }
 
 /** Returns a warning that names each series with no rate for `today`, or null when all have one. */

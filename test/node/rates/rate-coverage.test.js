@@ -33,5 +33,9 @@ test.each([
   ['2026-07-01', '2026-08-02', '1 Jul – 2 Aug 2026'],
   ['2026-08-03', '2027-01-31', '3 Aug 2026 – 31 Jan 2027'],
 ])('formats %s to %s as %s', (from, to, expectedText) => {
-  expect(formatRateDates({ from, to })).toBe(expectedText);
+  expect(formatRateDates({ from, to }).replace(/\s/g, ' ')).toBe(expectedText);
+});
+
+test('formatted dates can wrap only at the dash', () => {
+  expect(formatRateDates({ from: '2026-08-03', to: '2027-01-31' })).toMatch(/^[^ ]+ – [^ ]+$/);
 });
