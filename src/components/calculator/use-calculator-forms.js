@@ -8,10 +8,13 @@ import { gstCalculatorFormSchema } from '../../lib/schemas/gst-calculator-form';
 import { createPaySchema, toPayRunFormValues } from '../../lib/schemas/pay-run-form';
 import { useSchemaForm } from '../forms/use-schema-form';
 
+// `useLiveValidation` validates while typing, so that clearing a field is not an error.
+const FORM_OPTIONS = { mode: 'onSubmit', reValidateMode: 'onSubmit' };
+
 /** The tab stays mounted for days, so the form's date follows today until the user picks another. */
 function useDatedForm(schema, defaultValues) {
   const today = useToday();
-  const form = useSchemaForm(schema, { ...defaultValues, date: today });
+  const form = useSchemaForm(schema, { ...defaultValues, date: today }, FORM_OPTIONS);
   const { getValues, setValue } = form;
   const previousTodayRef = useRef(today);
   useEffect(() => {
@@ -27,7 +30,11 @@ function useDatedForm(schema, defaultValues) {
 export function useCalculatorForms() {
   const rateTable = useRateTable();
   return {
-    transactions: useSchemaForm(gstCalculatorFormSchema, { amount: '', includesGst: true }),
+    transactions: useSchemaForm(
+      gstCalculatorFormSchema,
+      { amount: '', includesGst: true },
+      FORM_OPTIONS,
+    ),
     payRuns: useDatedForm(createPaySchema({ rateTable }), toPayRunFormValues({})),
     fuelEntries: useDatedForm(
       createFuelEntryFormSchema({ rateTable }),

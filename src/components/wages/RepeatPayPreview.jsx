@@ -17,12 +17,12 @@ export function RepeatPayPreview({ preview }) {
         <View style={styles.totals}>
           <ResultLine
             code="W1"
-            message={`Total wages, ${payCountText}`}
+            message={`Total wages\n${payCountText}`}
             value={formatCents(totals.grossCents)}
           />
           <ResultLine
             code="W2"
-            message={`Tax withheld, ${payCountText}`}
+            message={`Tax withheld\n${payCountText}`}
             value={formatCents(totals.withheldCents)}
           />
         </View>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -28,6 +28,7 @@ export function RepeatPayScreen({ route }) {
   const { payRuns } = usePeriodLines(periodId).lines;
   const rateTable = useRateTable();
   const { saveLines } = useRepositories();
+  const [formKey, setFormKey] = useState(0);
   const schema = useMemo(
     () => createRepeatPayFormSchema({ period, payRuns, rateTable }),
     [period, payRuns, rateTable],
@@ -51,12 +52,14 @@ export function RepeatPayScreen({ route }) {
 
   async function saveAndReset(inputs) {
     await savePays(inputs);
-    form.reset(toRepeatPayFormValues(form.getValues()), { keepFieldsRef: true });
-    form.setFocus('employeeLabel');
+    form.reset(toRepeatPayFormValues(form.getValues()));
+    // Remounting returns to the top. Focusing a field would open the keyboard over Undo.
+    setFormKey(formKey + 1);
   }
 
   return (
     <FormScreen
+      key={formKey}
       title="Repeat a pay"
       subtitle={formatPeriodName(period)}
       form={form}

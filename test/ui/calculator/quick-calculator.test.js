@@ -45,6 +45,25 @@ test('shows an error as an invalid amount is typed', async () => {
   expect(screen.getByText('Use at most 2 decimal places')).toBeOnTheScreen();
 });
 
+test('shows no error when the amount is cleared for the next calculation', async () => {
+  await openCalculator('GST');
+  await enterText('Amount', '110');
+  await pressButton('Add to period');
+  await pressButton('Close');
+
+  await pressButton('Clear');
+
+  expect(screen.queryByText('Enter an amount')).toBeNull();
+});
+
+test('asks for an amount before adding to a period', async () => {
+  await openCalculator('GST');
+
+  await pressButton('Add to period');
+
+  expect(screen.getByText('Enter an amount')).toBeOnTheScreen();
+});
+
 test('copies the result as plain digits', async () => {
   const { services } = await openCalculator('GST');
   await enterText('Amount', '13,750');
