@@ -4,8 +4,11 @@ import { spacing } from '../../theme/tokens';
 import { ResultLine } from '../lines/ResultLine';
 
 function describeWithheld({ isEdited, isDateRequired, isTableMissing }) {
-  if (isEdited || isTableMissing) {
+  if (isEdited) {
     return 'Tax withheld, entered by you';
+  }
+  if (isTableMissing) {
+    return 'Enter the tax withheld below';
   }
   return isDateRequired ? 'Choose the date to see the tax withheld' : 'Tax withheld';
 }
