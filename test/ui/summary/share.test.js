@@ -18,7 +18,7 @@ async function shareAs(formatName) {
 test('shares every row of the screen as plain text', async () => {
   const { services } = await renderSummary({ period });
   const expectedLines = screen
-    .getAllByLabelText(/^([GWT]\d+|\d[A-D]?) /)
+    .getAllByLabelText(/^([GWT]\d+|\d[A-D]?) .+, /)
     .map(row => (row.props.accessibilityLabel ?? row.props['aria-label']).replace(', ', ': '));
 
   await shareAs('Plain text');

@@ -77,14 +77,15 @@ describe('label working', () => {
   });
 
   test('shows the new sum after a line is edited', async () => {
-    await renderSummary({ period: { fuelEntries: [buildFuelEntry({ rateOverride: 50 })] } });
-    await pressButton('7D Fuel tax credit, $50');
+    await renderSummary({ period: { fuelEntries: [buildFuelEntry()] } });
+    await pressButton('7D Fuel tax credit, $53');
     await pressButton(/Diesel/);
 
     await enterText('Litres', '301');
     await pressButton('Save');
 
-    expect(screen.getByLabelText('Sum of 1 line, $150.50')).toBeOnTheScreen();
+    // 301 L at 53.7 cents.
+    expect(screen.getByLabelText('Sum of 1 line, $161.64')).toBeOnTheScreen();
   });
 
   test('shows the income and rate behind a calculated instalment', async () => {
@@ -94,6 +95,15 @@ describe('label working', () => {
     await pressButton('T11 Calculated instalment, $341');
 
     expect(screen.getByLabelText('$20,100 × 1.7%, $341.70')).toBeOnTheScreen();
+  });
+
+  test('opens the instalment form from an instalment label', async () => {
+    await renderSummary({ period: { instalmentMethod: 'amount', notionalAmount: 2744_00 } });
+    await pressButton('5A PAYG instalment, $2,744');
+
+    await pressButton('Edit instalment');
+
+    expect(screen.getByDisplayValue(/^2744/)).toBeOnTheScreen();
   });
 
   test('lists only its own month for a monthly statement', async () => {
