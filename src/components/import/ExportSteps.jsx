@@ -10,7 +10,7 @@ export function ExportSteps({ period }) {
       title: 'Choose the dates',
       text: `${formatDate(period.startDate)} to ${formatDate(period.endDate)}`,
     },
-    { title: 'Export as CSV', text: 'Look for Export or Download, and save it to this phone' },
+    { title: 'Export or download as CSV', text: 'Save the file to this phone' },
   ];
   return (
     <RowSection title="Get the file from your bank">

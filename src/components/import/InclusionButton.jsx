@@ -8,7 +8,7 @@ import { useAction } from '../ui/use-action';
 import { useAnswerSubmit, useReview } from './review-context';
 
 const INCLUDE_ACTION = { verb: 'Include', icon: CirclePlus, tone: 'primary' };
-const OMIT_ACTION = { verb: 'Leave out', icon: CircleSlash, tone: 'neutral' };
+const OMIT_ACTION = { verb: 'Leave out', icon: CircleSlash, tone: 'primary' };
 const DELETE_ACTION = { verb: 'Delete', icon: Trash, tone: 'error' };
 
 /** Leaves the rows of `group` out of a plan or includes them again. It deletes stored rows. */

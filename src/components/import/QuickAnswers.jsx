@@ -13,6 +13,9 @@ const PROMPT_BY_REASON = {
   fees: 'GST is due on the sale before fees. Were any taken out?',
 };
 
+/** Shorter than the categories' own names, so that the default chips fit on one line. */
+const CHIP_LABEL_BY_CATEGORY_ID = { tradingStock: 'Materials', loanProceeds: 'Loans' };
+
 function listChips(reason, group, actions) {
   const { sendAnswer, selectCategory, openAnswerForm, openCategorySheet } = actions;
   switch (reason) {
@@ -32,7 +35,7 @@ function listChips(reason, group, actions) {
     default:
       return [
         ...listQuickCategories(group).map(category => ({
-          label: category.shortName,
+          label: CHIP_LABEL_BY_CATEGORY_ID[category.id] ?? category.shortName,
           onPress: () => selectCategory(category),
         })),
         { label: 'More', onPress: openCategorySheet },

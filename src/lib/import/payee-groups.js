@@ -88,6 +88,13 @@ function describeCategory({ categoryId, status }) {
   return findCategory(categoryId)?.shortName;
 }
 
+/** A suggestion assumes 100%, and says so where the category often has private use. */
+function describeBusinessUse({ businessUsePercent, categoryId, source }) {
+  const isAssumed = source === 'suggestion' && findCategory(categoryId).asksBusinessUse;
+  const isShown = businessUsePercent !== null && (businessUsePercent < 100 || isAssumed);
+  return isShown ? `${businessUsePercent}% business` : null;
+}
+
 function describeGst({ includedTransactions, questions }, rateTable) {
   if (questions.some(({ reason }) => reason !== 'invoiceDate')) {
     return null;
@@ -104,7 +111,7 @@ function describeGst({ includedTransactions, questions }, rateTable) {
  * is null until the GST is known.
  */
 export function describeGroup(group, rateTable) {
-  const { direction, includedTransactions, businessUsePercent } = group;
+  const { direction, includedTransactions } = group;
   if (group.status === 'omitted') {
     return { caption: `${formatCount(group.transactions.length, 'row')} left out`, gstText: null };
   }
@@ -113,7 +120,7 @@ export function describeGroup(group, rateTable) {
   const parts = [
     formatCount(includedTransactions.length, isRefund ? 'refund' : noun),
     describeCategory(group),
-    (businessUsePercent ?? 100) < 100 && `${businessUsePercent}% business`,
+    describeBusinessUse(group),
     SOURCE_LABELS[group.source],
   ];
   return { caption: parts.filter(Boolean).join(' · '), gstText: describeGst(group, rateTable) };

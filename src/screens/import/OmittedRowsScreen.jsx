@@ -22,7 +22,7 @@ function listSections(plan, skippedRows) {
       id: 'outsidePeriod',
       icon: CalendarX,
       title: `${formatCount(plan.outsidePeriodCount, 'row')} outside ${formatPeriodName(plan.period)}`,
-      subtitle: 'You can import the same file into another period.',
+      subtitle: 'Import this file into that period too.',
     },
     plan.alreadyImportedCount > 0 && {
       id: 'alreadyImported',

@@ -49,7 +49,7 @@ describe('groups', () => {
     );
 
     expect(describeGroup(group, rateTable)).toEqual({
-      caption: '2 payments · Fuel · Suggested',
+      caption: '2 payments · Fuel · 100% business · Suggested',
       gstText: 'GST $15.00',
     });
   });
