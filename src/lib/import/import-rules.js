@@ -52,7 +52,8 @@ function isSafeForAnyPayee(transaction) {
 export function deriveRule({ businessId, previousRule, transactions, answer }) {
   const categoryId =
     answer.categoryId ?? findSharedValue(transactions, 'categoryId') ?? previousRule?.categoryId;
-  const transaction = transactions.find(candidate => candidate.categoryId === categoryId);
+  const categoryRows = transactions.filter(candidate => candidate.categoryId === categoryId);
+  const [transaction] = categoryRows;
   if (!transaction || (isAnonymousPayee(transaction.payeeKey) && !isSafeForAnyPayee(transaction))) {
     return null;
   }
@@ -62,7 +63,7 @@ export function deriveRule({ businessId, previousRule, transactions, answer }) {
     {
       categoryId,
       businessUsePercent:
-        findSharedValue(transactions, 'businessUsePercent') ?? keptRule?.businessUsePercent,
+        findSharedValue(categoryRows, 'businessUsePercent') ?? keptRule?.businessUsePercent,
       chargesFullGst: answer.type === 'fullGst' ? answer.chargesFullGst : keptRule?.chargesFullGst,
     },
   );
