@@ -23,7 +23,7 @@ export function SplitBackupSheet({ files, sharedFiles, onShare, onDismiss }) {
   }
 
   return (
-    <Sheet title={`Save all ${files.length} files`} onDismiss={onDismiss}>
+    <Sheet title={`Save all ${files.length} files`} isTall onDismiss={onDismiss}>
       <SheetBody
         header={
           <AppText color="secondaryText">
