@@ -3,6 +3,7 @@ import { downloadText, pickBrowserFile, printHtml } from './browser-files';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { emulateFontScale } from './emulate-font-scale';
 import { indexedDbStore } from './indexed-db-store';
+import { preserveScreenLayout } from './preserve-screen-layout';
 
 /** A browser has no splash screen. The Chromium tests wait for this attribute instead. */
 function markAppReady() {
@@ -24,6 +25,7 @@ export function setUpBrowserPreview() {
     deleteCachedFiles: async () => {},
     DatePicker: BrowserDatePicker,
   };
+  preserveScreenLayout();
   if (query.has('today')) {
     services.getNow = () => toLocalNoon(query.get('today')).getTime();
   }

@@ -23,7 +23,6 @@ function createExtremeScreen(name, ...buttonNames) {
 export const screens = [
   createStandardScreen('summary'),
   createStandardScreen('summary-share', 'Share'),
-  createStandardScreen('summary-working', /^1B /),
   createStandardScreen('summary-checks-clear', /before you lodge$/),
   createStandardScreen('summary-ato-form', 'Copy to ATO form', /^G1 .*not copied$/),
   createExtremeScreen('summary-incomplete'),
@@ -39,6 +38,11 @@ export const screens = [
       await createSummaryFlow(EXTREME_PERIOD)(page);
       await page.getByRole('heading', { name: /^IAS for October/ }).scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: 'summary-working',
+    demo: 'large',
+    showScreen: createSummaryFlow({ businessName: 'Karri' }, /^1B /),
   },
   {
     name: 'summary-finalised',
