@@ -122,3 +122,16 @@ describe('a long file whose second row is the only one of its kind', () => {
     expect(statement.needsConfirmation).toBe(true);
   });
 });
+
+test('adds the GST to a net amount that is only partly taxable', () => {
+  const statement = parseLines('Date,Description,Net,GST', '13/10/2026,Numbat,-50.00,-2.00');
+
+  expect(listReasonCodes(statement)).toEqual(['excludesGst']);
+  expect(listAmounts(statement)).toEqual([-52_00]);
+});
+
+test('asks about amounts whose title says that they are cents', () => {
+  const statement = parseLines('date,description,amount_cents', '2026-10-13,Numbat,-5500');
+
+  expect(listReasonCodes(statement)).toEqual(['centsColumn']);
+});

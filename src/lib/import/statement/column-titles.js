@@ -13,6 +13,7 @@ const TITLE_PATTERNS = [
   ['gst', /^(total )?(gst|tax)( amount| paid| collected| included| component)?$/],
   ['currency', /\b(currency|ccy)\b/],
   ['identifier', /\b(id|no|number|code|account|bsb|serial|cheque|card|method|funding|tender)\b/],
+  ['identifier', /^(paid (by|with|from|via)|payment type)$/],
   ['type', /^((transaction|trans|tran|txn) )?type$/],
   ['description', /^(transaction )?(description|narrative|narration|details?|particulars)$/],
   ['type', /\btype\b/],
@@ -22,6 +23,7 @@ const TITLE_PATTERNS = [
   ['payee', /\b(payee|merchant|supplier|vendor|customer|client|paid to|who)\b/],
   ['amount', /^(debits? credits?|credits? debits?|dr cr|cr dr|in out)$/],
   ['debit', /\b(debits?|dr|withdrawals?|out|outgoings?|outflow|expenses?|spent|purchases)\b/],
+  ['debit', /^(costs?|spend(ing)?)$/],
   [
     'credit',
     /\b(credits?|cr|deposits?|incoming|inflow|income|received|receipts)\b|\bin( (inc|ex).*)?$|^sales$/,

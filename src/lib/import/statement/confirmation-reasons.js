@@ -12,6 +12,8 @@ const MESSAGES = {
   unusedAmounts: 'A column of amounts is not used. Check whether it should be.',
   unreadableAmounts: 'A column of amounts can’t be read. Check that the rows are right without it.',
   splitAmount: 'Some amounts seem to be split in two at a comma, like 1,250.00. Check them.',
+  centsColumn:
+    'These amounts seem to be in cents. If so, change them to dollars in the file first.',
   feeColumn: 'This file has a fee column. Check whether the fee still has to come off the amount.',
   excludesGst: 'These amounts seem to leave out GST. Check that each shows the full amount paid.',
   unsignedAmounts: 'Nothing in this file says whether the money went in or out. Check which it is.',

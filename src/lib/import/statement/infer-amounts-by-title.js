@@ -2,6 +2,7 @@ import { hasForeignCurrency } from './amount-cell';
 import { filterByTitleRole, hasAmounts } from './column-profiles';
 
 const AMOUNT_ROLES = ['gross', 'amount', 'total', 'net', 'subtotal', 'amountWithoutGst'];
+const REFERENCE_TITLE = /#|inv|chq|check|num|receipt|job|order/i;
 
 /** Whether two columns differ in size by `differenceProfile`, or by nothing, in every record. */
 function isDifferenceExplained(firstProfile, secondProfile, differenceProfile) {
@@ -13,6 +14,9 @@ function isDifferenceExplained(firstProfile, secondProfile, differenceProfile) {
 
 /** GST is a tenth of an amount that excludes it, and at most an eleventh of one that includes it. */
 function isGstExcluded(amountProfile, gstProfile) {
+  if (['net', 'subtotal'].includes(amountProfile.titleRole)) {
+    return true;
+  }
   return gstProfile.amounts.some((gstCents, index) => {
     const cents = Math.abs(amountProfile.amounts[index]);
     return cents > 0 && Math.abs(gstCents) > Math.ceil(cents / 10.5);
@@ -63,7 +67,8 @@ function inferSingleColumn([amountProfile, ...otherProfiles], extraProfiles) {
   return { columns: { amount: amountProfile.index, fee, gst }, ambiguities };
 }
 
-function inferColumnPair(debitProfiles, creditProfiles, { gstProfile, feeProfile }) {
+function inferColumnPair(debitProfiles, creditProfiles, extraProfiles) {
+  const { gstProfile, feeProfile, unknownProfile } = extraProfiles;
   const [debitProfile, creditProfile] = [debitProfiles, creditProfiles].map(
     profiles => profiles.find(hasAmounts) ?? profiles[0],
   );
@@ -75,10 +80,21 @@ function inferColumnPair(debitProfiles, creditProfiles, { gstProfile, feeProfile
   if (feeProfile) {
     ambiguities.push('feeColumn');
   }
+  // A cashbook may keep one kind of expense, such as Fuel, in a column of its own.
+  if (unknownProfile) {
+    ambiguities.push('unusedAmounts');
+  }
   return {
     columns: { debit: debitProfile?.index, credit: creditProfile?.index, gst },
     ambiguities,
   };
+}
+
+/** Whole numbers in every record, or under a title such as Invoice, are not money. */
+function isUnknownMoneyColumn({ title, titleRole, cells, filledCells }) {
+  const hasCents = filledCells.some(cell => /[.$]/.test(cell));
+  const isSparse = filledCells.length < cells.length && !REFERENCE_TITLE.test(title);
+  return titleRole === null && (hasCents || isSparse);
 }
 
 /** Whether a column's title says money although most of its figures cannot be read as amounts. */
@@ -94,7 +110,8 @@ export function inferAmountsByTitle(profiles) {
   const [gstProfile, feeProfile, roundUpProfile] = ['gst', 'fee', 'roundUp'].map(
     titleRole => filterByTitleRole(numberProfiles, [titleRole])[0],
   );
-  const extraProfiles = { gstProfile, feeProfile, roundUpProfile };
+  const unknownProfile = numberProfiles.find(isUnknownMoneyColumn);
+  const extraProfiles = { gstProfile, feeProfile, roundUpProfile, unknownProfile };
   const sparseProfiles = profiles.filter(({ contentType }) => /number|empty/.test(contentType));
   const debitProfiles = filterByTitleRole(sparseProfiles, ['debit']);
   const creditProfiles = filterByTitleRole(sparseProfiles, ['credit']);

@@ -6,17 +6,24 @@ import { checkBalance } from './balance-check';
 import { readFirstRows } from './read-rows';
 
 const MONEY_IN_WORDS =
-  /\b(thank ?you|payment received|refund|direct credit|deposit|(transfer|payment) from|credit interest|payout)\b/i;
-const MONEY_OUT_WORDS =
-  /\b(purchase|direct debit|withdrawal|bpay|(transfer|payment) to|interest charge[ds]?)\b/i;
+  /\b(thank ?you|payment received|refund(?! to\b)|direct credit|deposit(?! (for|on|to|paid)\b)|(transfer|payment) from|credit interest|payout)\b/i;
+// BPAY and direct debit show no direction, because a card's repayments arrive that way.
+const MONEY_OUT_WORDS = /\b(purchase|withdrawal|(transfer|payment) to|interest charge[ds]?)\b/i;
+const SALE_WORDS = /\b(inv(oice)?\d*|sales|takings|settlement|client|customer)\b/i;
+const CARD_REPAYMENT =
+  /^(\W*(bpay|direct debit|online|internet|auto(matic)?|(re)?payment))+[\W\d]*$/i;
 const CHARGE_CARD_TITLE = /card\W?_?member/i;
-const CARD_TITLE = /card\W?(holder|number|no\b)|credit (card|limit)|\bcard\W*([,;|\t]|$)/im;
+/** Titles of a card statement or a list of purchases, in which spending may be positive. */
+const SPENDING_TITLE =
+  /card\W?(holder|number|no\b)|credit (card|limit)|\bcard\W*([,;|\t]|$)|supplier|vendor/im;
 const LEDGER_REPORT = /\b(ledger(?! balance)|journal)\b/i;
 const LEDGER_TITLE = /^(jrnl|source|src|account code|gl (code|account)|contra)$/i;
 
 const MIN_INDICATOR_RATIO = 0.6;
 /** Most rows of a card statement are charges; few bank accounts have this share of deposits. */
 const CARD_POSITIVE_RATIO = 0.7;
+/** Below this share, a word such as "sales" may be part of a shop's name on a card statement. */
+const MIN_SALE_RATIO = 0.25;
 /** The wording score at which the opposite direction becomes the proposed one. */
 const REVERSAL_SCORE = -2;
 
@@ -57,6 +64,11 @@ function scoreWording(rows) {
   return sumBy(rows, row => inferSignFromWording(row.description) * Math.sign(row.amountCents));
 }
 
+function hasSaleWording(rows) {
+  const saleRows = rows.filter(row => SALE_WORDS.test(row.description));
+  return saleRows.length > rows.length * MIN_SALE_RATIO;
+}
+
 function assessColumnPair({ profiles, preambleText }, columns, { wordingScore, balanceStatus }) {
   const debitProfile = profiles[columns.debit];
   const creditProfile = profiles[columns.credit];
@@ -78,13 +90,37 @@ function assessColumnPair({ profiles, preambleText }, columns, { wordingScore, b
   if (balanceStatus === 'reversed') {
     return { isReversed: wordingScore <= 0, ambiguity: 'direction' };
   }
+  if (isTitled && balanceStatus === 'verified') {
+    return { isReversed: false, ambiguity: null };
+  }
   return {
     isReversed: wordingScore <= REVERSAL_SCORE,
     ambiguity: isUndetermined || wordingScore < 0 ? 'direction' : null,
   };
 }
 
-function assessSingleColumn({ profiles, preambleText }, columns, { wordingScore, balanceStatus }) {
+/** A bank account writes its spending as negative amounts, and a card may write it as positive. */
+function assessMixedSigns(preambleText, { negativeCount, positiveCount }, { rows, wordingScore }) {
+  const positiveRatio = positiveCount / (positiveCount + negativeCount);
+  if (positiveRatio < 0.5) {
+    const isReversed = wordingScore <= REVERSAL_SCORE;
+    return { isReversed, ambiguity: isReversed ? 'direction' : null };
+  }
+  const hasSales = hasSaleWording(rows.filter(row => row.amountCents > 0));
+  const hasRepayment = rows.some(
+    row => row.amountCents < 0 && CARD_REPAYMENT.test(row.description),
+  );
+  const isLikelyCard =
+    SPENDING_TITLE.test(preambleText) || (hasRepayment && !hasSales && positiveRatio > 0.5);
+  const mayBeCard = isLikelyCard || (positiveRatio >= CARD_POSITIVE_RATIO && !hasSales);
+  return {
+    isReversed: wordingScore <= (isLikelyCard ? 0 : REVERSAL_SCORE),
+    ambiguity: wordingScore < 0 || (mayBeCard && wordingScore === 0) ? 'direction' : null,
+  };
+}
+
+function assessSingleColumn({ profiles, preambleText }, columns, evidence) {
+  const { wordingScore, balanceStatus } = evidence;
   const { negativeCount, positiveCount, filledCells } = profiles[columns.amount];
   const isExplicit =
     columns.indicator !== undefined ||
@@ -109,13 +145,7 @@ function assessSingleColumn({ profiles, preambleText }, columns, { wordingScore,
     const isConfirmed = balanceStatus === 'verified' && wordingScore > 0;
     return { isReversed: wordingScore < 0, ambiguity: isConfirmed ? null : 'unsignedAmounts' };
   }
-  const positiveRatio = positiveCount / (positiveCount + negativeCount);
-  const isLikelyCard = CARD_TITLE.test(preambleText) && positiveRatio >= 0.5;
-  const mayBeCard = isLikelyCard || positiveRatio >= CARD_POSITIVE_RATIO;
-  return {
-    isReversed: wordingScore <= (isLikelyCard ? 0 : REVERSAL_SCORE),
-    ambiguity: wordingScore < 0 || (mayBeCard && wordingScore === 0) ? 'direction' : null,
-  };
+  return assessMixedSigns(preambleText, profiles[columns.amount], evidence);
 }
 
 /**
@@ -125,6 +155,7 @@ function assessSingleColumn({ profiles, preambleText }, columns, { wordingScore,
 export function inferDirection(table, mapping) {
   const { rows, balanceEntries } = readFirstRows(table, mapping);
   const evidence = {
+    rows,
     wordingScore: scoreWording(rows),
     balanceStatus: checkBalance(balanceEntries).status,
   };

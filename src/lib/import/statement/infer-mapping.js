@@ -7,20 +7,25 @@ import { inferDateColumn } from './infer-dates';
 import { findIndicatorIndex, inferDirection } from './infer-direction';
 
 function isCurrencyColumn({ titleRole, contentType, filledCells }) {
-  const isCurrencyCode = cell =>
-    cell.length === 3 && (isAustralianCurrency(cell) || hasForeignCurrency(cell));
+  const hasCurrencyCodes =
+    filledCells.every(cell => cell.length === 3) &&
+    filledCells.some(cell => isAustralianCurrency(cell) || hasForeignCurrency(cell));
   return (
-    contentType === 'text' &&
-    (titleRole === 'currency' || (titleRole === null && filledCells.every(isCurrencyCode)))
+    contentType === 'text' && (titleRole === 'currency' || (titleRole === null && hasCurrencyCodes))
   );
 }
 
 /** A currency column does not apply to an amount that the file has already converted to dollars. */
 function findCurrencyIndex(profiles, amountIndexes) {
+  const hasTitle = pattern => profiles.some(({ title }) => pattern.test(title));
   const isConverted =
     amountIndexes.some(index => /\bAUD\b/i.test(profiles[index].title)) ||
-    profiles.some(({ title }) => /(foreign|original).*amount/i.test(title));
-  return isConverted ? undefined : profiles.find(isCurrencyColumn)?.index;
+    (hasTitle(/(foreign|original).*amount/i) && !hasTitle(/(foreign|original).?currency$/i));
+  const [currencyProfile] = filterByTitleRole(profiles.filter(isCurrencyColumn), [
+    'currency',
+    null,
+  ]);
+  return isConverted ? undefined : currencyProfile?.index;
 }
 
 function countDistinctLetters({ filledCells }) {
@@ -90,6 +95,9 @@ export function inferMapping(table) {
   const ambiguities = [...dates.ambiguities, ...amounts.ambiguities, ...direction.ambiguities];
   if (amountIndexes.some(index => hasSplitAmounts(profiles, index))) {
     ambiguities.push('splitAmount');
+  }
+  if (amountIndexes.some(index => /cents/i.test(profiles[index].title))) {
+    ambiguities.push('centsColumn');
   }
   if (hasUnreadableMoneyColumn(profiles)) {
     ambiguities.push('unreadableAmounts');

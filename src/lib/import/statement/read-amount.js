@@ -31,6 +31,13 @@ function getFeeSign(feeProfile, amountProfile) {
   return Math.sign(sumBy(saleFees, Math.sign)) || feeProfile.usualSign;
 }
 
+/** Whether an amount's title, or a title row such as `Currency: USD`, names another currency. */
+function isForeignAccount({ profiles, preambleText }, columns) {
+  const titles = listAmountIndexes(columns).map(index => profiles[index].title);
+  const currencyNote = /currency\W+[a-z]{3}\W*$/im.exec(preambleText)?.[0] ?? '';
+  return [...titles, currencyNote].some(hasForeignCurrency);
+}
+
 // Each of the next three returns a function from cells to cents, with money in positive. Its
 // result is NaN for an unreadable amount and null for an unclear direction.
 
@@ -76,7 +83,7 @@ export function createAmountReader(table, { columns, isSignReversed }) {
   const { profiles } = table;
   const readSignedCents = createSignedCentsReader(table, columns);
   const amountIndexes = listAmountIndexes(columns);
-  const hasForeignTitle = amountIndexes.some(index => hasForeignCurrency(profiles[index].title));
+  const hasForeignTitle = isForeignAccount(table, columns);
   const sign = isSignReversed && columns.amount !== undefined ? -1 : 1;
   const feeSign =
     columns.fee === undefined ? 1 : getFeeSign(profiles[columns.fee], profiles[columns.amount]);

@@ -5,15 +5,15 @@ import { scoreHeader } from './column-titles';
 import { getCell } from './csv-records';
 import { createDateParser, isDateCell } from './date-cell';
 import { createAmountReader } from './read-amount';
+import {
+  isPendingHeading,
+  isPendingDescription,
+  isPendingStatus,
+  isSummaryLabel,
+} from './row-wording';
 import { createSkippedRow } from './skip-reasons';
 
 const TRIAL_RECORD_COUNT = 60;
-
-const PENDING_STATUS =
-  /^(?:pending|processing|held|on hold|declined|denied|failed|cancell?ed|void(?:ed)?|reverted|expired|scheduled|unpaid|memo|dau|(?:general )?authori[sz]ation)$/i;
-const PENDING_DESCRIPTION = /^(?:authori[sz]ation only|pending\s*(?:[-:–]|transaction|$))/i;
-const SUMMARY_LABEL =
-  /^(?:(?:opening|closing|starting|ending|previous) balance\b.*|(?:balance )?(?:brought|carried) forward|balance(?: [bc]\/?f| forward)?|(?:sub-? ?|grand |monthly )?totals?(?: for .*| debits| credits| income| expenses)?):?$/i;
 
 function readDescription(cells, columns) {
   const details = getCell(cells, columns.description) || getCell(cells, columns.type);
@@ -26,7 +26,7 @@ function getUndatedSkipCode(cells, dateCell) {
   if (scoreHeader(cells) > 0) {
     return 'header';
   }
-  if (cells.some(cell => SUMMARY_LABEL.test(cell.trim()))) {
+  if (cells.some(cell => isSummaryLabel(cell.trim()))) {
     return 'summary';
   }
   if (dateCell === '') {
@@ -53,12 +53,12 @@ function createRecordReader(table, mapping) {
       return { skipCode: getUndatedSkipCode(cells, dateCell) };
     }
     const description = readDescription(cells, columns);
-    if (SUMMARY_LABEL.test(description)) {
+    if (isSummaryLabel(description)) {
       return { skipCode: 'summary' };
     }
     if (
-      PENDING_DESCRIPTION.test(description) ||
-      statusIndexes.some(index => PENDING_STATUS.test(getCell(cells, index)))
+      isPendingDescription(description) ||
+      statusIndexes.some(index => isPendingStatus(getCell(cells, index)))
     ) {
       return { skipCode: 'pending' };
     }
@@ -92,6 +92,11 @@ function isSameHeader(cells, profiles) {
   );
 }
 
+/** A heading, such as `Posted transactions`, is a record whose only filled cell has no digit. */
+function isSectionHeading({ text, cells }) {
+  return !/\d/.test(text) && cells.filter(cell => cell.trim() !== '').length === 1;
+}
+
 /** Reads each record of `table` into `rows` or `skippedRows`. `balanceEntries` is for `checkBalance`. */
 export function readRows(table, mapping) {
   const readRecord = createRecordReader(table, mapping);
@@ -100,14 +105,20 @@ export function readRows(table, mapping) {
   const skippedRows = table.strayRecords.map(record => createSkippedRow(record, 'aboveHeader'));
   const balanceEntries = [];
   let isInOtherTable = false;
+  let isInPendingSection = isPendingHeading(table.sectionHeading);
 
   table.records.forEach(record => {
     const result = readRecord(record);
     if (result.skipCode === 'header') {
       isInOtherTable = !isSameHeader(record.cells, table.profiles);
       skippedRows.push(createSkippedRow(record, 'header'));
-    } else if (isInOtherTable || result.skipCode) {
-      skippedRows.push(createSkippedRow(record, isInOtherTable ? 'otherTable' : result.skipCode));
+    } else if (result.skipCode && isSectionHeading(record)) {
+      isInPendingSection = isPendingHeading(record.text);
+      skippedRows.push(createSkippedRow(record, 'heading'));
+    } else if (isInOtherTable) {
+      skippedRows.push(createSkippedRow(record, 'otherTable'));
+    } else if (result.skipCode || isInPendingSection) {
+      skippedRows.push(createSkippedRow(record, result.skipCode ?? 'pending'));
     } else {
       appendRows(rows, result);
       if (balanceIndex !== undefined) {

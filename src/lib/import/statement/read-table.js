@@ -78,7 +78,8 @@ function countColumns(titles, sampleRecords) {
 
 /**
  * Splits CSV text into the `records` below its header and a profile of each column. `preambleText`
- * is the title rows and the header, and `strayRecords` are title rows that resemble transactions.
+ * is the title rows and the header, `sectionHeading` is the last title row or '', and
+ * `strayRecords` are title rows that resemble transactions.
  * Throws an AppError when the text is not CSV, is empty or is over a limit.
  */
 export function readStatementTable(text) {
@@ -101,6 +102,7 @@ export function readStatementTable(text) {
       profileColumn(getCell(titles, index), index, alignedRecords),
     ),
     strayRecords: preambleRecords.filter(({ cells }) => hasDateAndAmount(cells)),
+    sectionHeading: preambleRecords.at(headerIndex >= 0 ? -2 : -1)?.text ?? '',
     preambleText: preambleRecords.map(record => record.text).join('\n'),
   };
 }

@@ -4,6 +4,7 @@ const EXPECTED_REASONS = {
   zeroAmount: 'The amount is $0.00.',
   summary: 'It is a total or a balance, not a transaction.',
   header: 'It is a row of column headings.',
+  heading: 'It is a heading or a note, not a transaction.',
   foreignCurrency: 'It is not in Australian dollars. Add it yourself with its value in dollars.',
 };
 
