@@ -1,11 +1,7 @@
 import { sumBy } from './arrays';
 import { formatPeriodName, isDateInRange } from './period-dates';
 import { formatLineCount } from './tax/checks/line-groups';
-import { formatCount } from './text';
-
-function joinPhrases(phrases) {
-  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
-}
+import { formatCount, formatList } from './text';
 
 /** Names everything that deleting `period` removes. */
 export function describePeriodDeletion({ status, lineTotals, instalmentMethod }) {
@@ -17,7 +13,7 @@ export function describePeriodDeletion({ status, lineTotals, instalmentMethod })
   }
   const periodText = status === 'finalised' ? 'finalised period' : 'draft';
   const contentText =
-    contents.length > 0 ? ` with its ${joinPhrases(contents)}` : ', which has no entries';
+    contents.length > 0 ? ` with its ${formatList(contents, 'and')}` : ', which has no entries';
   return `This deletes the ${periodText}${contentText}. It can’t be undone.`;
 }
 

@@ -11,7 +11,7 @@ const SUPER_PHRASES = [
   'super(?=\\s*$|\\s*[,:(]|\\s[-–]\\s)',
   'super (?:for|q[1-4]|(?:jan|feb)(?:r?uary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?)',
   'super (?:sept?|oct|nov|dec)(?:ember|ober)?',
-  'super (?:guarantee|contributions?|fund|payment|clearing)',
+  'super (?:guarantee|contributions?|fund|payments?|clearing)',
   '(?:australian|aware|care|cbus|rest|sun|uni|q|staff|employee|employer|quarterly) ?super',
   'hostplus',
   'hesta',
@@ -19,6 +19,7 @@ const SUPER_PHRASES = [
 
 const BANK_FEE_PHRASES = [
   'bank (?:fee|charge)s?',
+  '^account fees?$',
   '(?:account keeping|account service|monthly account|overdraft|overdrawn|dishonour) fees?',
   '(?:international|overseas|foreign) (?:transaction|currency) fees?',
   '(?:loan|debit) interest',
@@ -28,11 +29,13 @@ const BANK_FEE_PHRASES = [
 const ATO_PHRASES = [
   'ato',
   'tax(?:ation)? office',
-  'bas payment',
-  'payg (?:instalment|withholding)',
+  '(?:bas|gst|income tax) payments?',
+  'payg (?:install?ments?|withholding)',
 ];
 
 const WAGE_PATTERN = buildPhrasePattern(WAGE_PHRASES);
+
+const OWNER_PATTERN = buildPhrasePattern(['my|myself|own|owners?|drawings?']);
 
 const NO_GST_PATTERN = buildPhrasePattern([
   ...WAGE_PHRASES,
@@ -43,15 +46,16 @@ const NO_GST_PATTERN = buildPhrasePattern([
 
 /** Purchases that only mention wages, super, a bank or the ATO. */
 const RELATED_PURCHASE_PATTERN = buildPhrasePattern([
-  'software|subscription|app|xero|myob|quickbooks|reckon|keypay|employment hero',
-  'merchant|terminal',
+  'software|subscription|payroll app|xero|myob|quickbooks|reckon|keypay|employment hero',
+  'merchant|terminal|workers comp(?:ensation)?|workcover',
   'accountants?|accounting|bookkeep(?:er|ing)|agent|advice|audit|course|training',
   'labour hire|recruitment|payroll (?:services?|processing|fees?|tax)|salary packaging',
 ]);
 
 const FUEL_PATTERN = buildPhrasePattern([
-  'fuels?|diesel|petrol|petroleum|unleaded|servo|service station|roadhouse',
+  '(?:re)?fuel\\w*|diesel|petrol|petroleum|unleaded|ulp|servo|service station|roadhouse',
   'ampol|bp|caltex|ior|liberty|mobil|puma|shell|viva energy|7 eleven|(?:coles|reddy) express',
+  'ampolcard|starcard|fleet ?card|motorpass|motorcharge|wex|otr',
 ]);
 
 function matchesPayment(pattern, description) {
@@ -59,8 +63,11 @@ function matchesPayment(pattern, description) {
   return pattern.test(text) && !RELATED_PURCHASE_PATTERN.test(text);
 }
 
+/** Money that a sole trader takes is not wages, even when described as `My wages`. */
 export function isWageDescription(description) {
-  return matchesPayment(WAGE_PATTERN, description);
+  return (
+    matchesPayment(WAGE_PATTERN, description) && !OWNER_PATTERN.test(description.toLowerCase())
+  );
 }
 
 /** Returns true for what reads as wages, super, a bank fee or a payment to the ATO. */

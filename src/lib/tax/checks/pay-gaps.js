@@ -16,6 +16,14 @@ const GAP_MIN_INTERVALS = 1.75;
 const COMBINED_PAY_MIN_RATIO = 1.5;
 // With fewer pays than this for each missing one, the work is irregular.
 const MIN_PAYS_PER_MISSING_PAY = 2;
+// When the middle half of an employee's pays differ by this ratio, the hours are casual.
+const CASUAL_PAY_MIN_RATIO = 1.25;
+
+function hasCasualHours(pays) {
+  const amounts = pays.map(pay => pay.gross).sort((first, second) => first - second);
+  const quartileIndex = Math.floor(amounts.length / 4);
+  return amounts.at(-1 - quartileIndex) >= amounts[quartileIndex] * CASUAL_PAY_MIN_RATIO;
+}
 
 function isCombinedPay(firstGross, secondGross) {
   return (
@@ -33,7 +41,7 @@ function listGaps(pays) {
   const expectedCount = Math.round(countIntervals(sortedPays[0], sortedPays[pays.length - 1])) + 1;
   const missingCount = expectedCount - pays.length;
   const isRegular = pays.length >= Math.max(minPayCount, missingCount * MIN_PAYS_PER_MISSING_PAY);
-  if (missingCount <= 0 || !isRegular) {
+  if (missingCount <= 0 || !isRegular || hasCasualHours(pays)) {
     return [];
   }
   return sortedPays

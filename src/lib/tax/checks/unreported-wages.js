@@ -1,5 +1,4 @@
 import { formatLabelName } from '../../bas-labels';
-import { isQuarterEnd } from '../../period-dates';
 import { getWithholdingMonth } from '../line-effects';
 import { isWithholdingMonthOnBas, summariseTotals } from '../summary';
 import { isWageDescription } from './description-patterns';
@@ -14,9 +13,7 @@ function isWagePayment({ kind, refundType, categoryId, description }) {
 }
 
 export function checkUnreportedWages({ period, transactions }, { lineTotals }) {
-  // A quarterly withholder who reports GST monthly has W labels only at the end of a quarter.
-  const reportsWages = period.withholdingCycle === 'monthly' || isQuarterEnd(period.endDate);
-  if (!reportsWages || summariseTotals(period, lineTotals).labels.W1 > 0) {
+  if (summariseTotals(period, lineTotals).labels.W1 > 0) {
     return null;
   }
   const lines = transactions

@@ -25,6 +25,11 @@ describe('doubtful GST claims', () => {
     'International Transaction Fee',
     'BPAY ATO 5510',
     'TAX OFFICE PAYMENTS',
+    'Transfer to xx1234 CommBank app Wages',
+    'Super payments',
+    'Account Fee',
+    'GST payment',
+    'PAYG installment',
   ])('reports GST claimed on "%s"', description => {
     expect(hasDoubtfulClaim({ description })).toBe(true);
   });
@@ -43,6 +48,9 @@ describe('doubtful GST claims', () => {
     'Bank fee merchant terminal',
     'Xero payroll subscription',
     'Payroll software',
+    'Payroll app',
+    'WorkCover premium on wages',
+    'Linkt account fee',
     'Labour hire wages',
     'Accountant, ATO letter',
     'Optus PAYG recharge',
@@ -86,6 +94,9 @@ describe('fuel credits without a fuel purchase', () => {
     { categoryId: 'fuel' },
     { description: 'Bulk diesel' },
     { description: 'AMPOL DUBBO' },
+    { description: 'AmpolCard' },
+    { description: 'WEX Motorpass' },
+    { description: 'EG FUELCO 1234' },
     { reviewReasons: ['category'] },
   ])('accepts a purchase with %j', purchaseFields => {
     const transactions = [buildPurchase(purchaseFields)];

@@ -25,19 +25,25 @@ describe('wage payments with nothing at W1', () => {
     expect(kinds).toEqual(['unreportedWages']);
   });
 
+  test('reports a monthly BAS in the middle of a quarter', () => {
+    const kinds = listFindingKinds({
+      period: { startDate: '2026-11-01', endDate: '2026-11-30' },
+      transactions: [buildWagePayment()],
+    });
+
+    expect(kinds).toEqual(['unreportedWages']);
+  });
+
   test.each([
     ['payroll totals', { manualEntries: [buildManualEntry({ label: 'W1' })] }],
     ['a month that goes on its own statement', { period: { withholdingCycle: 'monthly' } }],
-    [
-      'a mid-quarter month of a quarterly withholder',
-      { period: { startDate: '2026-11-01', endDate: '2026-11-30' } },
-    ],
   ])('accepts wage payments with %s', (_, records) => {
     expect(runChecks({ ...records, transactions: [buildWagePayment()] })).toEqual([]);
   });
 
   test.each([
     { categoryId: 'ownerDrawings', description: 'My wages' },
+    { categoryId: null, description: 'Owner’s wage' },
     { categoryId: null, description: 'Payroll software' },
   ])('does not treat %j as wages', overrides => {
     expect(runChecks({ transactions: [buildWagePayment(overrides)] })).toEqual([]);
@@ -85,6 +91,24 @@ describe('gaps in regular pays', () => {
     ];
 
     expect(runChecks({ payRuns })).toEqual([]);
+  });
+
+  test('accepts a week without shifts for a casual whose pay varies', () => {
+    const payRuns = [
+      ...buildPays(['10-01', '10-08'], { gross: 310_00 }),
+      ...buildPays(['10-22', '10-29'], { gross: 420_00 }),
+    ];
+
+    expect(runChecks({ payRuns })).toEqual([]);
+  });
+
+  test('reports a gap although one other pay has a bonus', () => {
+    const payRuns = [
+      ...buildPays(['10-01', '10-08', '10-22']),
+      ...buildPays(['10-29'], { gross: 2900_00 }),
+    ];
+
+    expect(listFindingKinds({ payRuns })).toEqual(['payGap']);
   });
 
   test('accepts a change of pay frequency', () => {
