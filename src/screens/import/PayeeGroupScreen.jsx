@@ -31,10 +31,10 @@ export function PayeeGroupScreen({ navigation, route }) {
   const hasSeveralRows = transactions.length > 1;
   const isDraft = period.status === 'draft';
 
-  const sections = useMemo(() => {
-    const title = hasSeveralRows ? formatCount(transactions.length, 'row') : 'On your statement';
-    return [{ key: 'rows', title, items: transactions }];
-  }, [transactions, hasSeveralRows]);
+  const sections = useMemo(
+    () => [{ key: 'rows', title: formatCount(transactions.length, 'row'), items: transactions }],
+    [transactions],
+  );
   const includedRows = useMemo(() => new Set(includedTransactions), [includedTransactions]);
   const renderRow = useCallback(
     transaction => {

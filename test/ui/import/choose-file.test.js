@@ -73,3 +73,12 @@ test('lists a skipped row with its line number and reason', async () => {
 
   expect(screen.getByText('Line 3: The amount is $0.00.')).toBeOnTheScreen();
 });
+
+test('reviews another file after one with nothing to import', async () => {
+  const { services } = await renderImport(buildCsv('17/09/2026,AMPOL,-5.00'));
+  services.setNextPickedFile({ text: buildCsv(HARDWARE_ROW) });
+
+  await pressButton('Choose another file');
+
+  expect(await screen.findByRole('button', { name: 'Import 1 row' })).toBeOnTheScreen();
+});
