@@ -3,6 +3,12 @@
 /** The collections that are loaded at start-up. */
 export const ROOT_COLLECTIONS = ['settings', 'businesses', 'periods'];
 
+const REPLICA_PREFIX = 'replica-';
+
+export function getReplicaCollection(collection) {
+  return `${REPLICA_PREFIX}${collection}`;
+}
+
 export function getLineCollection(lineType, period) {
   return `${lineType}/${period.id}/${period.businessId}`;
 }
@@ -13,7 +19,7 @@ export function getImportRuleCollection(businessId) {
 
 /** Returns `{ recordType, businessId, periodId }`. An id that the name lacks is undefined. */
 export function parseCollection(collection) {
-  const [recordType, ...ownerIds] = collection.split('/');
+  const [name, ...ownerIds] = collection.split('/');
   const [businessId, periodId] = ownerIds.reverse();
-  return { recordType, businessId, periodId };
+  return { recordType: name.replace(REPLICA_PREFIX, ''), businessId, periodId };
 }

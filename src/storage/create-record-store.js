@@ -1,8 +1,10 @@
 import { AppError } from '../lib/app-error';
 import { LINE_TYPES } from '../lib/schemas/line-fields';
 import { getLineCollection, parseCollection } from './collections';
+import { matchesLineTotals } from './matches-line-totals';
 import { createPeriodChange } from './record-changes';
 import { dropDeletedOwners, filterIds, INITIAL_STATE, readStateFields } from './record-state';
+import { listReplicaChanges } from './replicas';
 
 function getRecord(records, id, recordName) {
   const record = records.find(candidate => candidate.id === id);
@@ -47,7 +49,7 @@ export function createRecordStore(storage) {
     collections
       .filter(collection => parseCollection(collection).periodId)
       .forEach(collection => cachedLineCollections.add(collection));
-    await storage.commitChanges(changes);
+    await storage.commitChanges([...changes, ...listReplicaChanges(changes, state)]);
     await refreshState(collections);
   }
 
@@ -61,15 +63,14 @@ export function createRecordStore(storage) {
     return lines;
   }
 
-  /** When lines have been lost, also marks the period as damaged and corrects its totals. */
+  /** When lines are lost or altered, also marks the period as damaged and corrects its totals. */
   async function readLines(periodId) {
     if (state.linesByPeriodId[periodId]) {
       return state.linesByPeriodId[periodId];
     }
     const period = getPeriod(periodId);
     const lines = await readStoredLines(period);
-    const { lineCounts } = period.lineTotals;
-    if (LINE_TYPES.some(lineType => lines[lineType].length !== lineCounts[lineType])) {
+    if (!matchesLineTotals(period, lines)) {
       await commitChanges([createPeriodChange({ ...period, hasDamagedRecords: true }, lines)]);
     }
     return lines;

@@ -35,7 +35,16 @@ export function createRepositories({
   const storage = createStorage(keyValueStore, { onCorruptDocument, isValidPage, migrations });
   const store = createRecordStore(storage);
   const enqueueTask = createTaskQueue();
-  const context = { storage, store, rateTable, migrations, getNow, createId, runOperation };
+  const context = {
+    storage,
+    store,
+    rateTable,
+    migrations,
+    getNow,
+    createId,
+    runOperation,
+    unreadablePeriodIds: new Set(),
+  };
   let isOpen = false;
 
   function runOperation(operation) {

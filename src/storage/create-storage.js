@@ -90,8 +90,8 @@ export function createStorage(
   }
 
   /**
-   * Applies `[{ collection, clearsCollection, removedIds, records }]` in order, all or nothing.
-   * Each change first clears, then removes, then upserts; the three fields are optional.
+   * Applies `[{ collection, clearsCollection, removedIds, records, precedingIdsById }]` in order,
+   * all or nothing. A change first clears, then runs `applyChange`. Only `collection` is required.
    */
   function commitChanges(changes) {
     return runWhenOpen(() => writeChanges(changes));
@@ -122,6 +122,7 @@ export function createStorage(
     hasLostKeys: () => runWhenOpen(() => pageStore.hasLostKeys),
     hasQuarantinedPages: () => runWhenOpen(() => hasQuarantinedPages(pageStore)),
     readQuarantinedText: () => runWhenOpen(() => readQuarantinedText(pageStore)),
+    resumeGarbageCollection: () => runWhenOpen(() => pageStore.resumeGarbageCollection()),
     evictCollection: collection => pagesByCollection.delete(collection),
   };
 }

@@ -37,8 +37,8 @@ export async function readStateFields(storage, state, collection) {
     const [{ id, ...settings } = {}] = await storage.getAll(collection);
     return { settings: { ...DEFAULT_SETTINGS, ...settings } };
   }
-  if (recordType === 'businesses' || recordType === 'periods') {
-    return { [recordType]: await storage.getAll(collection) };
+  if (collection === 'businesses' || collection === 'periods') {
+    return { [collection]: await storage.getAll(collection) };
   }
   if (recordType === 'importRules' && state.importRulesByBusinessId[businessId]) {
     const rules = await storage.getAll(collection);

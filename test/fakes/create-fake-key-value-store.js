@@ -22,8 +22,10 @@ export function createFakeKeyValueStore({
   const byteCounts = new Map();
   /** Values whose write failed. They are readable, and the next write flushes the inline ones. */
   const cachedValues = new Map();
+  /** Keys that iOS has dropped from its in-memory index. The next write makes that durable. */
+  const droppedKeys = new Set();
   const statistics = { writeCount: 0, writtenBytes: 0, readBytes: 0 };
-  const faults = { nextWrite: false, nextRead: false, allReads: false };
+  const faults = { nextWrite: false, nextRead: false, allReads: false, keyRead: null };
   let diskFullWriteCount = Infinity;
   let processDeathWriteCount = Infinity;
   let usedBytes = 0;
@@ -33,6 +35,11 @@ export function createFakeKeyValueStore({
     durableValues.set(key, value);
     byteCounts.set(key, byteCount);
     cachedValues.delete(key);
+  }
+
+  function deleteValue(key) {
+    usedBytes -= byteCounts.get(key) ?? 0;
+    [durableValues, byteCounts, cachedValues, droppedKeys].forEach(keyed => keyed.delete(key));
   }
 
   function startWrite() {
@@ -47,6 +54,7 @@ export function createFakeKeyValueStore({
 
   function finishWrite() {
     statistics.writeCount += 1;
+    droppedKeys.forEach(deleteValue);
     [...cachedValues]
       .filter(([, value]) => value.length <= MAX_INLINE_LENGTH)
       .forEach(([key, value]) => storeValue(key, value));
@@ -66,8 +74,7 @@ export function createFakeKeyValueStore({
 
   function removeValue(key) {
     startWrite();
-    usedBytes -= byteCounts.get(key) ?? 0;
-    [durableValues, byteCounts, cachedValues].forEach(map => map.delete(key));
+    deleteValue(key);
     finishWrite();
   }
 
@@ -80,6 +87,15 @@ export function createFakeKeyValueStore({
 
   function readValue(key) {
     startRead();
+    if (droppedKeys.has(key)) {
+      return null;
+    }
+    if (faults.keyRead?.key === key) {
+      if (faults.keyRead.dropsKey) {
+        droppedKeys.add(key);
+      }
+      throw new Error(faults.keyRead.message);
+    }
     if (byteCounts.get(key) > MAX_READABLE_BYTES) {
       throw new Error('Row too big to fit into CursorWindow');
     }
@@ -106,7 +122,7 @@ export function createFakeKeyValueStore({
     async getAllKeys() {
       startRead();
       const cachedKeys = [...cachedValues.keys()].filter(key => !durableValues.has(key));
-      return [...durableValues.keys()].concat(cachedKeys);
+      return [...durableValues.keys()].concat(cachedKeys).filter(key => !droppedKeys.has(key));
     },
 
     failNextWrite() {
@@ -119,6 +135,10 @@ export function createFakeKeyValueStore({
     failReads() {
       faults.allReads = true;
     },
+    /** Fails reads of `key` until `clearFaults`. With `dropsKey` it then vanishes, as on iOS. */
+    failKeyReads(key, { message = 'Failed to read storage file', dropsKey = false } = {}) {
+      faults.keyRead = { key, message, dropsKey };
+    },
     /** Allows `writeCount` more writes, then fails every write until `clearFaults`. */
     fillDiskAfterWrites(writeCount) {
       diskFullWriteCount = statistics.writeCount + writeCount;
@@ -128,7 +148,7 @@ export function createFakeKeyValueStore({
       processDeathWriteCount = statistics.writeCount + writeCount;
     },
     clearFaults() {
-      Object.assign(faults, { nextWrite: false, nextRead: false, allReads: false });
+      Object.assign(faults, { nextWrite: false, nextRead: false, allReads: false, keyRead: null });
       diskFullWriteCount = Infinity;
     },
     /** Returns a new store that holds only what was durable. */

@@ -8,15 +8,37 @@ import { getFormatVersion } from '../migrations';
 import { readImportRules } from '../repositories/import-rules';
 import { BACKUP_FILE_TYPE, MAX_BACKUP_BYTES } from './backup-format';
 
+/** A period is left out, as null, only after a refusal has told the user that it would be. */
+async function readBackupPeriod({ store, unreadablePeriodIds }, period) {
+  try {
+    const periodRecords = await store.readPeriodRecords(period.id);
+    unreadablePeriodIds.delete(period.id);
+    return periodRecords;
+  } catch (error) {
+    if (unreadablePeriodIds.has(period.id)) {
+      return null;
+    }
+    unreadablePeriodIds.add(period.id);
+    throw new AppError(
+      'periodUnreadable',
+      `period ${period.id} is unreadable: ${error.message}`,
+      `Couldn’t read ${store.getBusiness(period.businessId).name}, ${formatPeriodName(period)}, so no backup was made. Try again. If it still can’t be read, the backup will leave it out.`,
+    );
+  }
+}
+
 /** Serialises one period at a time, so that only one period's lines are in memory as objects. */
-async function serialisePeriods(store, periods) {
+async function serialisePeriods(context, periods) {
   const serialisedPeriods = [];
-  for (const { id } of periods) {
-    const { period, ...lines } = await store.readPeriodRecords(id);
-    const { lineTotals, ...periodFields } = period;
-    const text = JSON.stringify({ period: periodFields, ...lines });
-    serialisedPeriods.push({ period, text, byteCount: countUtf8Bytes(text) + ','.length });
-    store.evictUnreferencedLines();
+  for (const storedPeriod of periods) {
+    const periodRecords = await readBackupPeriod(context, storedPeriod);
+    if (periodRecords) {
+      const { period, ...lines } = periodRecords;
+      const { lineTotals, ...periodFields } = period;
+      const text = JSON.stringify({ period: periodFields, ...lines });
+      serialisedPeriods.push({ period, text, byteCount: countUtf8Bytes(text) + ','.length });
+    }
+    context.store.evictUnreferencedLines();
   }
   return serialisedPeriods;
 }
@@ -64,15 +86,10 @@ function splitByPeriod(backup, maxBytes) {
   );
 }
 
-function createFile(backup, index, backups) {
+function createFile(title, backup, index, backups) {
   const businessName = backup.settings ? null : backup.businesses[0].name;
   const fileNumber = backups.length > 1 ? `${index + 1} of ${backups.length}` : '';
-  const nameParts = [
-    'Tallyroo backup',
-    businessName ?? '',
-    toIsoDate(backup.createdAt),
-    fileNumber,
-  ];
+  const nameParts = [title, businessName ?? '', toIsoDate(backup.createdAt), fileNumber];
   return { fileName: buildFileName(nameParts, 'json'), text: formatBackup(backup), businessName };
 }
 
@@ -86,20 +103,23 @@ export async function createBackupFiles(context, { businessId, maxBytes = MAX_BA
   const businesses = businessId ? [store.getBusiness(businessId)] : state.businesses;
   const periods = businessId ? store.listPeriods(businessId) : state.periods;
   const ruleLists = await Promise.all(businesses.map(({ id }) => readImportRules(context, id)));
+  const serialisedPeriods = await serialisePeriods(context, periods);
+  const isIncomplete = serialisedPeriods.length < periods.length;
   const backup = {
     fileType: BACKUP_FILE_TYPE,
     formatVersion: getFormatVersion(migrations),
     createdAt: getNow(),
-    isPartial: false,
+    isPartial: isIncomplete,
     settings: state.settings,
     businesses,
     importRules: ruleLists.flat(),
-    serialisedPeriods: await serialisePeriods(store, periods),
+    serialisedPeriods,
   };
 
   const backups =
     businessId || measureBackup(backup) > maxBytes
       ? businesses.flatMap(business => splitByPeriod(selectBusiness(backup, business), maxBytes))
       : [backup];
-  return backups.map(createFile);
+  const title = isIncomplete ? 'Tallyroo backup incomplete' : 'Tallyroo backup';
+  return backups.map((part, index) => createFile(title, part, index, backups));
 }

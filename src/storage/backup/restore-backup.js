@@ -6,6 +6,7 @@ import { findOverlappingPeriod } from '../invariants';
 import { addLineTotals, createSettingsChange, listPeriodDeletionChanges } from '../record-changes';
 import { fillMissingFuelRates } from '../repositories/missing-fuel-rates';
 import { parseBackup } from './parse-backup';
+import { reconcileDerivedFields } from './reconcile-derived-fields';
 
 function assertNoIdCollision(backupPeriods, storedPeriods) {
   const businessIdsByPeriodId = new Map(
@@ -99,9 +100,11 @@ function mergeSettings(storedSettings, { settings, createdAt }) {
   };
 }
 
-/** Derived fields are restored as the file has them, so a finalised figure cannot change. */
 export async function restoreBackup(context, { backup }) {
   const { settings, periods } = context.store.getState();
+  const periodRecords = backup.periodRecords.map(fileRecords =>
+    reconcileDerivedFields(fileRecords, context.rateTable),
+  );
   await context.store.commitChanges([
     createSettingsChange(mergeSettings(settings, backup)),
     { collection: 'businesses', records: backup.businesses },
@@ -111,8 +114,8 @@ export async function restoreBackup(context, { backup }) {
       records: backup.importRules.filter(rule => rule.businessId === business.id),
     })),
     ...listPeriodDeletionChanges(listReplacedPeriods(backup, periods)),
-    { collection: 'periods', records: backup.periodRecords.map(addLineTotals) },
-    ...backup.periodRecords.flatMap(({ period, ...lines }) =>
+    { collection: 'periods', records: periodRecords.map(addLineTotals) },
+    ...periodRecords.flatMap(({ period, ...lines }) =>
       LINE_TYPES.map(lineType => ({
         collection: getLineCollection(lineType, period),
         records: lines[lineType],

@@ -20,17 +20,16 @@ function rebuildManifest(pageKeys, formatVersion) {
  */
 export async function openPageStore(store, formatVersion) {
   const storedKeys = await store.listKeys();
-  const rootKeys = storedKeys.filter(key => !key.includes('/'));
-  const manifestKeys = MANIFEST_KEYS.filter(key => rootKeys.includes(key));
-  const manifestTexts = await store.readValues(manifestKeys);
+  const pageKeys = storedKeys.filter(isPageKey);
+  const manifestTexts = await store.readValues(MANIFEST_KEYS);
   const storedManifest = findIntactManifest(manifestTexts, formatVersion);
 
   // Start-up reads only root collections, so the other keys are indexed on first use.
-  const rootKeyIndex = createKeyIndex(rootKeys.filter(isPageKey));
+  const rootKeyIndex = createKeyIndex(pageKeys.filter(key => !key.includes('/')));
   let fullKeyIndex = null;
-  const getKeyIndex = () => (fullKeyIndex ??= createKeyIndex(storedKeys.filter(isPageKey)));
+  const getKeyIndex = () => (fullKeyIndex ??= createKeyIndex(pageKeys));
 
-  let manifest = storedManifest ?? rebuildManifest(storedKeys.filter(isPageKey), formatVersion);
+  let manifest = storedManifest ?? rebuildManifest(pageKeys, formatVersion);
   let isManifestDurable = storedManifest !== null && manifestTexts[0] === manifestTexts[1];
   let lastAttemptedCommitNumber = manifest.commitNumber;
 
@@ -63,6 +62,7 @@ export async function openPageStore(store, formatVersion) {
     if (!isManifestDurable) {
       await writeManifest(manifest);
     }
+    lastAttemptedCommitNumber = manifest.commitNumber;
     const unusedVersions = getKeyIndex().listUnusedVersions(manifest.commitNumber);
     await removeVersions(
       unusedVersions.filter(version => version.commitNumber > manifest.commitNumber),
@@ -71,10 +71,11 @@ export async function openPageStore(store, formatVersion) {
 
   /** A tombstone is removed after the page that it hides, or that page would reappear. */
   async function collectGarbage() {
-    const unusedVersions = getKeyIndex().listUnusedVersions(manifest.commitNumber);
-    await removeVersions(unusedVersions.filter(version => !version.isTombstone));
-    await removeVersions(unusedVersions.filter(version => version.isTombstone));
-    getKeyIndex().markClean();
+    const supersededVersions = getKeyIndex()
+      .listUnusedVersions(manifest.commitNumber)
+      .filter(version => version.commitNumber <= manifest.commitNumber);
+    await removeVersions(supersededVersions.filter(version => !version.isTombstone));
+    await removeVersions(supersededVersions.filter(version => version.isTombstone));
   }
 
   /** Commits `[{ collection, position, text }]`. A null `text` deletes the page. */
@@ -99,7 +100,7 @@ export async function openPageStore(store, formatVersion) {
       await rollBackCommit().catch(() => {});
       throw error;
     }
-    await collectGarbage().catch(() => {});
+    await collectGarbage().then(getKeyIndex().markClean, () => {});
   }
 
   function listPages(collection) {
@@ -114,11 +115,18 @@ export async function openPageStore(store, formatVersion) {
     return pages.map(({ position }, index) => ({ position, text: texts[index] }));
   }
 
-  const hasLostManifest = storedManifest === null && storedKeys.some(isPageKey);
+  const hasLostManifest = storedManifest === null && pageKeys.length > 0;
   // Comparing the key count first spares a normal start-up from parsing every key.
+  const hasUnexpectedKeyCount = pageKeys.length !== manifest.pageCount;
   const hasLostPages =
-    storedKeys.length !== manifestKeys.length + manifest.pageCount &&
-    getKeyIndex().countPages(manifest.commitNumber) < manifest.pageCount;
+    hasUnexpectedKeyCount && getKeyIndex().countPages(manifest.commitNumber) < manifest.pageCount;
+
+  /** Removes the deleted text that an earlier process left behind. Never rejects. */
+  async function resumeGarbageCollection() {
+    if (hasUnexpectedKeyCount && !hasLostManifest) {
+      await collectGarbage().catch(() => {});
+    }
+  }
 
   return {
     storedFormatVersion: manifest.formatVersion,
@@ -127,5 +135,6 @@ export async function openPageStore(store, formatVersion) {
     listPositions: collection => listPages(collection).map(page => page.position),
     readPages,
     commitPages,
+    resumeGarbageCollection,
   };
 }

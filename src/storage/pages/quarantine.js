@@ -1,5 +1,5 @@
 /** Each page of this collection is a heading followed by the raw text of one damaged page. */
-export const QUARANTINE_COLLECTION = 'quarantine';
+export const QUARANTINE_COLLECTION = '.quarantine';
 
 /** Moves `damagedPages` (`[{ position, text }]`) out of `collection` in one commit. */
 export function quarantinePages(pageStore, collection, damagedPages) {

@@ -1,4 +1,5 @@
 // A record page is `{ position, records }`. Pages sort by `position`, which may be fractional.
+import { groupBy } from '../../lib/arrays';
 import { isWithinByteLimit } from '../byte-size';
 
 const MAX_PAGE_RECORD_COUNT = 150;
@@ -32,8 +33,29 @@ function appendRecords(pages, records) {
   return nextPages;
 }
 
-/** Removes `removedIds`, then upserts `records` by id. Unchanged pages keep their identity. */
-export function applyChange(pages, { records = [], removedIds = [] }) {
+/** Moves each of `pendingRecords` whose preceding record is in `pages` to just after that record. */
+function insertRecords(pages, pendingRecords, precedingIdsById) {
+  const recordsByPrecedingId = groupBy([...pendingRecords.values()], record =>
+    precedingIdsById.get(record.id),
+  );
+  const listRecordsAfter = id => recordsByPrecedingId.get(id) ?? [];
+
+  return pages.map((page, pageIndex) => {
+    const records = [
+      ...(pageIndex === 0 ? listRecordsAfter(null) : []),
+      ...page.records.flatMap(record => [record, ...listRecordsAfter(record.id)]),
+    ];
+    records.forEach(record => pendingRecords.delete(record.id));
+    return records.length === page.records.length ? page : { ...page, records };
+  });
+}
+
+/**
+ * Removes `removedIds`, then upserts `records` by id. A new record goes last, unless the Map
+ * `precedingIdsById` gives it a stored id to follow, or null to go first. Unchanged pages keep
+ * their identity.
+ */
+export function applyChange(pages, { records = [], removedIds = [], precedingIdsById }) {
   const removedIdSet = new Set(removedIds);
   const pendingRecords = new Map();
   records.forEach(record => {
@@ -53,8 +75,12 @@ export function applyChange(pages, { records = [], removedIds = [] }) {
     pageRecords.forEach(record => pendingRecords.delete(record.id));
     return { ...page, records: pageRecords };
   });
+  const nextPages =
+    precedingIdsById?.size > 0
+      ? insertRecords(updatedPages, pendingRecords, precedingIdsById)
+      : updatedPages;
   return appendRecords(
-    updatedPages.filter(page => page.records.length > 0),
+    nextPages.filter(page => page.records.length > 0),
     [...pendingRecords.values()],
   );
 }

@@ -9,11 +9,12 @@ import {
 } from '../invariants';
 import { createPeriodChange } from '../record-changes';
 import { planRuleEdit, readImportRules } from './import-rules';
-import { invertEdit, mergeRecords } from './merge-records';
+import { invertEdit, mapPrecedingIds, mergeRecords } from './merge-records';
 import { buildDraftPeriod, findFreeRange } from './draft-periods';
 
 /** Returns the result of `mergeRecords` and the `changes` that store it with the new totals. */
-function planLineEdit({ rateTable, createId }, periodRecords, lineType, { inputs, removedIds }) {
+function planLineEdit({ rateTable, createId }, periodRecords, lineType, lineInputs) {
+  const { inputs, removedIds, precedingIdsById } = lineInputs;
   const { period, ...lines } = periodRecords;
   assertDraftPeriod(period);
 
@@ -32,7 +33,12 @@ function planLineEdit({ rateTable, createId }, periodRecords, lineType, { inputs
     assertUniqueImportKeys(edit.allRecords);
   }
   const changes = [
-    { collection: getLineCollection(lineType, period), records: edit.savedRecords, removedIds },
+    {
+      collection: getLineCollection(lineType, period),
+      records: edit.savedRecords,
+      removedIds,
+      precedingIdsById,
+    },
     createPeriodChange(period, { ...lines, [lineType]: edit.allRecords }),
   ];
   return { ...edit, changes };
@@ -55,17 +61,19 @@ export async function saveLines(
     return { lineEdit, ruleEdit };
   }
 
+  const previousRecords = await store.readPeriodRecords(periodId);
   const { lineEdit, ruleEdit } = await commitEdit(
-    await store.readPeriodRecords(periodId),
+    previousRecords,
     { inputs, removedIds },
     { inputs: importRules },
   );
 
   async function undoEdit() {
     const periodRecords = await store.readPeriodRecords(periodId);
+    const precedingIdsById = mapPrecedingIds(previousRecords[lineType], removedIds);
     await commitEdit(
       periodRecords,
-      invertEdit(lineEdit, periodRecords[lineType]),
+      { ...invertEdit(lineEdit, periodRecords[lineType]), precedingIdsById },
       invertEdit(ruleEdit, await readImportRules(context, businessId)),
     );
   }

@@ -75,3 +75,18 @@ export function invertEdit({ savedRecords, previousRecordsById }, currentRecords
   const addedRecords = savedRecords.filter(record => !previousRecordsById.has(record.id));
   return { inputs, removedIds: addedRecords.map(record => record.id) };
 }
+
+/** Maps each of `removedIds` to the id of the last kept record before it, or to null. */
+export function mapPrecedingIds(records, removedIds) {
+  const removedIdSet = new Set(removedIds);
+  const precedingIdsById = new Map();
+  let precedingId = null;
+  records.forEach(({ id }) => {
+    if (removedIdSet.has(id)) {
+      precedingIdsById.set(id, precedingId);
+    } else {
+      precedingId = id;
+    }
+  });
+  return precedingIdsById;
+}

@@ -4,6 +4,10 @@ import { saveLines } from './line-writes';
 
 async function fillPeriodRates(context, period) {
   const fuelEntries = await context.storage.getAll(getLineCollection('fuelEntries', period));
+  if (fuelEntries.length !== period.lineTotals.lineCounts.fuelEntries) {
+    // A page was quarantined. Reading the period marks it and corrects its totals.
+    await context.store.readLines(period.id);
+  }
   const coveredEntries = fuelEntries.filter(
     entry => entry.rateCentsPerLitre === null && findFuelRate(entry, context.rateTable) !== null,
   );

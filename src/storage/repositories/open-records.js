@@ -1,11 +1,12 @@
 import { ROOT_COLLECTIONS } from '../collections';
 import { fillMissingFuelRates } from './missing-fuel-rates';
-import { rebuildLostOwners } from './rebuild-lost-owners';
+import { rebuildLostOwners, synchroniseReplicas } from './rebuild-lost-owners';
 
 /** The collection of a lost key is unknown. Reading a period marks it when lines are missing. */
 async function markDamagedPeriods({ store }) {
   for (const period of store.getState().periods) {
-    await store.readLines(period.id);
+    // One unreadable period must not block start-up. It is checked again when it is opened.
+    await store.readLines(period.id).catch(() => {});
     store.evictUnreferencedLines();
   }
 }
@@ -16,10 +17,12 @@ export async function openRecords(context) {
   await store.refreshState(ROOT_COLLECTIONS);
   const hasLostKeys = await storage.hasLostKeys();
   if (hasLostKeys || (await storage.hasQuarantinedPages())) {
+    await synchroniseReplicas(context);
     await rebuildLostOwners(context);
   }
   if (hasLostKeys) {
     await markDamagedPeriods(context);
   }
+  await storage.resumeGarbageCollection();
   await fillMissingFuelRates(context);
 }

@@ -1,3 +1,4 @@
+import { buildFuelEntry } from '../../builders';
 import {
   buildSaleInputs,
   JULY_QUARTER,
@@ -32,6 +33,15 @@ async function restartWithDamage(keys, text = TRUNCATED_TEXT) {
 
 function damageFirstPage(collection, text) {
   return restartWithDamage(listKeys(seed.keyValueStore, `:${collection}`).slice(0, 1), text);
+}
+
+function damageBothCopies(collection, text) {
+  return restartWithDamage(listKeys(seed.keyValueStore, collection), text);
+}
+
+async function editStoredText(key, pattern, replacement) {
+  const text = await seed.keyValueStore.getItem(key);
+  return restartWithDamage([key], text.replace(pattern, replacement));
 }
 
 describe.each([
@@ -121,16 +131,34 @@ describe.each([
   ['unparseable', TRUNCATED_TEXT],
   ['missing', null],
 ])('when %s', (_, text) => {
-  test('the businesses page is rebuilt for the periods that refer to it', async () => {
+  test('the businesses page is recovered from its replica', async () => {
     const { repositories } = await damageFirstPage('businesses', text);
+
+    expect(repositories.getState().businesses).toEqual(seed.repositories.getState().businesses);
+  });
+
+  test('the periods page is recovered with its status and instalment', async () => {
+    const instalment = { instalmentMethod: 'amount', notionalAmount: 1200_00 };
+    await seed.repositories.updatePeriod(seed.periodId, instalment);
+    await seed.repositories.finalisePeriod(seed.periodId);
+
+    const { repositories } = await damageFirstPage('periods', text);
+
+    expect(repositories.getState().periods).toEqual([
+      { ...seed.getPeriod(), hasDamagedRecords: true },
+    ]);
+  });
+
+  test('both copies of a business are rebuilt for the periods that refer to it', async () => {
+    const { repositories } = await damageBothCopies('businesses', text);
 
     expect(repositories.getState().businesses).toMatchObject([
       { id: seed.businessId, name: 'Recovered business 1', cycle: 'quarterly' },
     ]);
   });
 
-  test('the periods page is rebuilt from the lines that refer to it', async () => {
-    const { repositories } = await damageFirstPage('periods', text);
+  test('both copies of a period are rebuilt from the lines that refer to it', async () => {
+    const { repositories } = await damageBothCopies('periods', text);
 
     expect(repositories.getState().periods).toMatchObject([
       {
@@ -176,4 +204,40 @@ test('recovering the primary manifest ignores the pages of an interrupted commit
   const { repositories } = await restartWithDamage(['tallyroo-manifest']);
 
   expect(repositories.getState().periods).toHaveLength(1);
+});
+
+test('a manifest with an altered commit number rolls back no committed page', async () => {
+  const { repositories } = await editStoredText('tallyroo-manifest', /Number":\d+/, 'Number":1');
+
+  await repositories.updateSettings({});
+
+  expect(await readAllRecords(repositories)).toEqual(await readAllRecords(seed.repositories));
+});
+
+test('an altered line marks its period and corrects the totals', async () => {
+  const [key] = listKeys(seed.keyValueStore, 'transactions');
+  const { repositories } = await editStoredText(key, '"gstCents":1000', '"gstCents":9000');
+
+  await repositories.readLines(seed.periodId);
+
+  expect(repositories.getState().periods).toMatchObject([
+    { hasDamagedRecords: true, lineTotals: { labelCents: { '1A': 1680_00 } } },
+  ]);
+});
+
+test('a foreign key does not hide the loss of a page', async () => {
+  await seed.keyValueStore.setItem('unrelated', 'value');
+
+  const { repositories } = await damageFirstPage('periods', null);
+
+  expect(repositories.getState().periods).toHaveLength(1);
+});
+
+test('a damaged fuel page that start-up reads marks its period', async () => {
+  const entryWithoutRate = buildFuelEntry({ date: '2035-01-01' });
+  await seed.repositories.saveLines(seed.periodId, 'fuelEntries', [entryWithoutRate]);
+
+  const { repositories } = await damageFirstPage('fuelEntries');
+
+  expect(repositories.getState().periods[0].hasDamagedRecords).toBe(true);
 });

@@ -101,3 +101,15 @@ describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
     }
   });
 });
+
+test('start-up removes the text that an interrupted delete all left behind', async () => {
+  const { repositories, keyValueStore } = await restartRepositories(seed.keyValueStore);
+  keyValueStore.multiRemove = () => Promise.reject(new Error('disk I/O error'));
+  await repositories.deleteAllData();
+
+  const restarted = await restartRepositories(keyValueStore);
+
+  expect(JSON.stringify(restarted.keyValueStore.listDurableEntries())).not.toMatch(
+    /Wattle|Kitchen/,
+  );
+});

@@ -122,8 +122,22 @@ describe('undoChange', () => {
 
     await undoChange();
 
-    expect(await readTransactions()).toEqual([...laterLines, ...deletedLines]);
+    expect(await readTransactions()).toEqual([...deletedLines, ...laterLines]);
   });
+
+  // A page holds 150 lines.
+  test.each([[[0]], [[70]], [[149, 150]], [[0, 1, 200, 300]]])(
+    'restores lines at indexes %j',
+    async indexes => {
+      const { savedLines } = await saveTransactions(buildSaleInputs(301));
+      const ids = indexes.map(index => savedLines[index].id);
+      const { undoChange } = await repositories.deleteLines(periodId, 'transactions', ids);
+
+      await undoChange();
+
+      expect(await readTransactions()).toEqual(savedLines);
+    },
+  );
 
   test('reverts only the fields that the action changed', async () => {
     await saveTransactions([SALE]);
