@@ -50,6 +50,18 @@ const OPEN_RULES = ['Period options', 'Import rules'];
 
 export const screens = [
   defineScreen('import-start', { steps: [commitImport, openImport] }),
+  {
+    name: 'import-reading',
+    demo: 'standard',
+    showScreen: async page => {
+      await openWorkspace(page);
+      await page.evaluate(() => {
+        File.prototype.text = () => new Promise(() => {});
+      });
+      await chooseStatement(page, MIXED_STATEMENT);
+      await page.getByText('Opening the file').waitFor();
+    },
+  },
   defineScreen('import-refused', {
     fileName: 'statement.pdf',
     steps: [waitForText('Can’t import this file')],
@@ -77,11 +89,11 @@ export const screens = [
   defineScreen('import-receipt-invalid', {
     steps: [/^AAMI/i, /^GST on the receipt/, page => fillField(page, 'Total GST', '200'), 'Save'],
   }),
-  defineScreen('import-stored-review', { steps: [commitImport, /rows to review|^Review$/] }),
+  defineScreen('import-stored-review', { steps: [commitImport, /rows to review/] }),
   defineScreen('import-stored-review-done', {
     steps: [
       commitImport,
-      /rows to review|^Review$/,
+      /rows to review/,
       'No fees',
       'Charges full GST',
       waitForText('1 payee left'),

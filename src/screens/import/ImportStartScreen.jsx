@@ -18,14 +18,13 @@ import { formatPeriodName } from '../../lib/period-dates';
 function StartContent({ period, file: { progress, refusal } }) {
   if (progress) {
     return (
-      <>
-        <EmptyState
-          icon={FileSearch}
-          title="Reading your statement"
-          message="Nothing is added until you’ve reviewed it."
-        />
+      <EmptyState
+        icon={FileSearch}
+        title="Reading your statement"
+        message="Nothing is added until you’ve reviewed it."
+      >
         <ProgressCard title={progress.label} fraction={progress.fraction} />
-      </>
+      </EmptyState>
     );
   }
   if (refusal) {
@@ -60,7 +59,7 @@ export function ImportStartScreen({ period, file, onChooseFile, onCancel }) {
   const footer = (
     <ActionBar>
       {file.progress ? (
-        <Button label="Cancel" tone="neutral" onPress={onCancel} />
+        <Button label="Cancel" tone="primary" onPress={onCancel} />
       ) : (
         <Button label={chooseLabel} icon={FolderOpen} onPress={onChooseFile} />
       )}
