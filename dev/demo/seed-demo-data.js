@@ -1,14 +1,15 @@
 import { createRepositories } from '../../src/storage/create-repositories';
 import { buildBookkeeperDemo } from './bookkeeper-demo';
 import { buildExtremeDemo } from './extreme-demo';
-import { buildLargeDemo } from './large-demo';
+import { buildSizedDemo } from './sized-demo';
 import { buildStandardDemo } from './standard-demo';
 
 const DEMO_BUILDERS = new Map([
   ['standard', buildStandardDemo],
   ['bookkeeper', buildBookkeeperDemo],
   ['extreme', buildExtremeDemo],
-  ['large', buildLargeDemo],
+  ['small', () => buildSizedDemo(300)],
+  ['large', () => buildSizedDemo(10_000)],
   ['empty', () => []],
 ]);
 
@@ -32,6 +33,16 @@ async function seedPeriod(repositories, businessId, { range, changes, lines, isF
   }
 }
 
+/** Stores `[{ business, periods }]`, where `periods` comes from `buildPeriods`. */
+export async function seedBusinesses(repositories, businessSeeds) {
+  for (const { business, periods } of businessSeeds) {
+    const { id } = await repositories.saveBusiness({ ...BUSINESS_DEFAULTS, ...business });
+    for (const period of periods) {
+      await seedPeriod(repositories, id, period);
+    }
+  }
+}
+
 /** Stores the demo set `demoName` and accepts the disclaimer, unless the store has a business. */
 export async function seedDemoData(demoName, { keyValueStore, getNow, createId }, rateTable) {
   const buildDemo = DEMO_BUILDERS.get(demoName);
@@ -51,10 +62,5 @@ export async function seedDemoData(demoName, { keyValueStore, getNow, createId }
     return;
   }
   await repositories.updateSettings({ disclaimerAccepted: true });
-  for (const { business, periods } of buildDemo()) {
-    const { id } = await repositories.saveBusiness({ ...BUSINESS_DEFAULTS, ...business });
-    for (const period of periods) {
-      await seedPeriod(repositories, id, period);
-    }
-  }
+  await seedBusinesses(repositories, buildDemo());
 }
