@@ -103,6 +103,12 @@ module.exports = [
             'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
           message: 'Hermes does not implement iterator helpers. Spread the iterator first.',
         },
+        {
+          selector:
+            'ObjectExpression:has(> [key.name="flexBasis"]):has(> [key.name="flexGrow"]) > [key.name="flexShrink"]',
+          message:
+            'Yoga ignores the flexBasis of a sole child that both grows and shrinks, so its row never wraps. Omit flexShrink.',
+        },
       ],
     },
   },

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  message: { flexBasis: '55%', flexGrow: 1, flexShrink: 1, fontSize: 14, lineHeight: 19 },
+  message: { flexBasis: '55%', flexGrow: 1, fontSize: 14, lineHeight: 19 },
   value: { marginLeft: 'auto' },
 });

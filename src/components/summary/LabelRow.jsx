@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
   value: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto', maxWidth: '100%' },
   icon: { marginRight: -spacing.xs, width: ICON_SIZE },
 });

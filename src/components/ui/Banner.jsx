@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
-  message: { flexBasis: '60%', flexGrow: 1, flexShrink: 1, fontSize: 14, lineHeight: 19 },
+  message: { flexBasis: '60%', flexGrow: 1, fontSize: 14, lineHeight: 19 },
   action: { flexShrink: 1, fontSize: 14 },
 });

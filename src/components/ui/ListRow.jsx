@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   actionContainer: { alignItems: 'center', flexDirection: 'row' },
   lines: { flex: 1, gap: 2 },
   line: { alignItems: 'flex-start', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  start: { flexBasis: '45%', flexGrow: 1, flexShrink: 1 },
+  start: { flexBasis: '45%', flexGrow: 1 },
   value: { marginLeft: 'auto' },
   end: {
     alignItems: 'center',
