@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createStylesHook } from '../../theme/theme';
@@ -7,6 +8,7 @@ import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
 import { Icon } from './Icon';
+import { moveToastToTop } from './toasts';
 import { Touchable } from './Touchable';
 
 function ToastCard({ message, action, isError }) {
@@ -25,7 +27,13 @@ function ToastCard({ message, action, isError }) {
         {message}
       </AppText>
       {action && (
-        <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
+        // The toast's swipe responder would otherwise cancel a press that moves 2 points.
+        <Touchable
+          aria-label={action.label}
+          cancelable={false}
+          onPress={runAction}
+          style={styles.action}
+        >
           <AppText
             variant="amount"
             color={isError ? textColor : 'toastAction'}
@@ -47,13 +55,22 @@ function renderToast({ isVisible, type, text1, props }) {
 
 const TOAST_CONFIG = { info: renderToast, error: renderToast };
 
-/** Draws toasts clear of the action bar and the Add button. */
+/**
+ * Draws toasts clear of the action bar and the Add button. `avoidKeyboard` is off because on iOS it
+ * moves a toast, and its Undo, onto the Save button that is pinned above the keyboard.
+ */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', moveToastToTop);
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Toast
       config={TOAST_CONFIG}
       type="info"
+      avoidKeyboard={false}
       topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + sizes.actionBar + FLOATING_BUTTON_CLEARANCE}
     />

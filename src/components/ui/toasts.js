@@ -6,10 +6,32 @@ const LONG_DURATION_MS = 8000;
 const DEFAULT_ERROR_MESSAGE =
   'Couldn’t save. Check that your phone has free space, then try again.';
 
+let visibleToast = null;
+
+function clearVisibleToast() {
+  visibleToast = null;
+}
+
 function presentToast(type, message, visibilityTime, action) {
   const position = Keyboard.isVisible() ? 'top' : 'bottom';
-  Toast.show({ type, text1: message, position, visibilityTime, props: { action } });
+  visibleToast = {
+    type,
+    text1: message,
+    position,
+    visibilityTime,
+    props: { action },
+    onHide: clearVisibleToast,
+  };
+  Toast.show(visibleToast);
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Moves a message out from behind the keyboard. One with an action stays, or it would cover Close. */
+export function moveToastToTop() {
+  if (visibleToast?.position === 'bottom' && !visibleToast.props.action) {
+    visibleToast = { ...visibleToast, position: 'top' };
+    Toast.show(visibleToast);
+  }
 }
 
 /** `action` is an optional `{ label, onPress }`. */
