@@ -10,9 +10,9 @@ import { PickerButton } from './PickerButton';
 import { PickerSheet } from './PickerSheet';
 import { useChoiceField } from './use-choice-field';
 
-const EMPTY_OPTION = { value: '', label: 'Choose' };
+const EMPTY_OPTION = { value: '', label: 'Choose', enabled: false };
 
-function OptionPicker({ label, options, value, onChange, ...pickerProps }) {
+function OptionPicker({ label, options, value, onChange, optionStyle, ...pickerProps }) {
   return (
     <Picker
       accessibilityLabel={label}
@@ -21,7 +21,13 @@ function OptionPicker({ label, options, value, onChange, ...pickerProps }) {
       {...pickerProps}
     >
       {options.map(option => (
-        <Picker.Item key={option.value} label={option.label} value={option.value} />
+        <Picker.Item
+          key={option.value}
+          label={option.label}
+          value={option.value}
+          enabled={option.enabled}
+          style={optionStyle}
+        />
       ))}
     </Picker>
   );
@@ -74,14 +80,18 @@ function WheelSelect({ label, options, value, onChange, hasError }) {
 
 function DropdownSelect({ label, options, value, onChange, hasError }) {
   const styles = useStyles();
+  // Android's spinner holds its selection by index, so a choice must not shift the options.
+  const [wasInitiallyEmpty] = useState(value === EMPTY_OPTION.value);
+  const hasEmptyOption = wasInitiallyEmpty || value === EMPTY_OPTION.value;
   return (
     <FieldOutline hasError={hasError} style={styles.dropdownOutline}>
       <OptionPicker
         label={label}
-        options={value === EMPTY_OPTION.value ? [EMPTY_OPTION, ...options] : options}
+        options={hasEmptyOption ? [EMPTY_OPTION, ...options] : options}
         value={value}
         onChange={onChange}
         {...Platform.select({ android: { mode: 'dropdown', numberOfLines: 2 } })}
+        optionStyle={styles.dropdownOption}
         style={styles.dropdown}
       />
       <View style={styles.chevron}>
@@ -124,6 +134,7 @@ const useStyles = createStylesHook(colors =>
       minHeight: sizes.field - 2,
       minWidth: 0,
     },
+    dropdownOption: { backgroundColor: colors.surface, color: colors.text },
     chevron: {
       backgroundColor: colors.surface,
       bottom: 0,

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { createStylesHook, useColors } from '../../theme/theme';
 import { sizes } from '../../theme/tokens';
 
@@ -13,6 +13,9 @@ export function AppTextInput({ style, ...inputProps }) {
       cursorColor={colors.primary}
       maxFontSizeMultiplier={1.6}
       placeholderTextColor={colors.secondaryText}
+      // iOS tints the caret with selectionColor; Android would paint it opaque behind selected text.
+      selectionColor={Platform.select({ ios: colors.primary })}
+      selectionHandleColor={colors.primary}
       style={[styles.input, style]}
       {...inputProps}
     />

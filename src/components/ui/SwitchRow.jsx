@@ -22,7 +22,13 @@ export function SwitchRow({ leading, label, hint, value, onChange, isDisabled = 
           </AppText>
         )}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={isDisabled} />
+      {/* The native Switch ignores aria-label. */}
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+      />
     </View>
   );
 }
