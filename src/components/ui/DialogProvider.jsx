@@ -1,18 +1,30 @@
-import { createContext, use, useMemo, useState } from 'react';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const DialogContext = createContext(null);
 
 function Dialog({ title, message, choices, cancelLabel = 'Cancel', onClose }) {
   const styles = useStyles();
+  // iOS can restore the keyboard after the cancelled back swipe that opened this dialog.
+  const paddingBottom = useKeyboardHeight() + spacing.xl;
   return (
-    <Overlay onDismiss={() => onClose(null)} style={styles.overlay} contentStyle={styles.dialog}>
-      <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
+    <Overlay
+      onDismiss={() => onClose(null)}
+      style={[styles.overlay, { paddingBottom }]}
+      contentStyle={styles.dialog}
+    >
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </AppText>
@@ -44,6 +56,9 @@ export function DialogProvider({ children }) {
     }
     return { requestChoice, requestConfirmation };
   }, []);
+
+  // A replaced dialog resolves as cancelled, so that its caller does not stay busy.
+  useEffect(() => () => request?.resolve(null), [request]);
 
   function closeDialog(value) {
     setRequest(null);

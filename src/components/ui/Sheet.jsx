@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const SLIDE_DISTANCE = 160;
 const SLIDE_ANIMATION = { toValue: 0, bounciness: 0, speed: 24, useNativeDriver: true };
@@ -16,7 +16,7 @@ function SheetPanel({ title, onDismiss, isTall, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   useEffect(() => Animated.spring(translateY, SLIDE_ANIMATION).start(), [translateY]);
 
@@ -65,6 +65,7 @@ export function SheetBody({ header, footer, isPadded = false, children }) {
     <>
       {header && <View style={styles.header}>{header}</View>}
       <ScrollView
+        alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={isPadded && styles.padded}
       >
