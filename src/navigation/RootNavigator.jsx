@@ -32,6 +32,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back, including one that closes a row or drags a switch.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // Forms slide up but are not native modals, which on iOS would cover sheets, dialogs and toasts.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 };
 
@@ -47,7 +50,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {isDisclaimerAccepted ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

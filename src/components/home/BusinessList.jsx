@@ -11,8 +11,8 @@ function renderBusinessCard(overview) {
   return <MemoisedBusinessCard overview={overview} />;
 }
 
-/** One card for each of `overviews` that matches `query`. */
-export function BusinessList({ overviews, query = '', header }) {
+/** One card for each of `overviews` that matches `query`. Other props go to `CardList`. */
+export function BusinessList({ overviews, query = '', ...listProps }) {
   const sections = useMemo(
     () =>
       searchOverviews(overviews, query).map(overview => ({ key: overview.id, items: [overview] })),
@@ -22,7 +22,7 @@ export function BusinessList({ overviews, query = '', header }) {
     <CardList
       sections={sections}
       renderRow={renderBusinessCard}
-      header={header}
+      {...listProps}
       emptyState={
         <EmptyState
           icon={SearchX}

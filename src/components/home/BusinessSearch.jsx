@@ -1,25 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { SearchField } from '../ui/SearchField';
+import { useAndroidBack } from '../ui/use-android-back';
 import { BusinessList } from './BusinessList';
-
-/** Calls `onBack` in place of Android's default, which on Home leaves the app. */
-function useAndroidBack(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
-}
 
 export function BusinessSearch({ overviews, onClose }) {
   useAndroidBack(onClose);
@@ -34,7 +18,7 @@ export function BusinessSearch({ overviews, onClose }) {
         autoFocus
         style={styles.field}
       />
-      <BusinessList overviews={overviews} query={deferredQuery} />
+      <BusinessList overviews={overviews} query={deferredQuery} isSearchable />
     </>
   );
 }

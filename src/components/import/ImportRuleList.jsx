@@ -46,6 +46,7 @@ export function ImportRuleList({ rules }) {
       <CardList
         sections={sections}
         renderRow={renderRow}
+        isSearchable
         emptyState={
           <EmptyState
             icon={SearchX}

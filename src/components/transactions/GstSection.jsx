@@ -62,6 +62,7 @@ export function GstSection({ period, lines }) {
         RowComponent={TransactionRow}
         manualEntries={isFiltered ? undefined : manualEntries}
         header={header}
+        isSearchable
         emptyState={emptyState}
         footer={!isFiltered && <ManualEntryLink period={period} section="gst" />}
       />

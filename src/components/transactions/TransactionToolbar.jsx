@@ -8,6 +8,7 @@ import { spacing } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { Chip } from '../ui/Pill';
 import { SearchField } from '../ui/SearchField';
+import { useAndroidBack } from '../ui/use-android-back';
 
 function FilterChip({ filter, selection }) {
   const matchCount = selection.matches.length;
@@ -27,6 +28,7 @@ function FilterChip({ filter, selection }) {
 export function TransactionToolbar({ selection, onImport }) {
   const { filters, query, setQuery } = selection;
   const isSearchOpen = query !== null;
+  useAndroidBack(() => setQuery(null), isSearchOpen);
   return (
     <View style={styles.toolbar}>
       <View style={styles.row}>

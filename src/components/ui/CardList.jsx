@@ -1,12 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme/tokens';
 import { CardSegment } from './Card';
 import { SectionHeading } from './SectionHeading';
 
 // With FlashList's default, a row added at the top stays scrolled out of view.
 const NO_POSITION_ANCHORING = { disabled: true };
+
+/** Room, in points, for the first results between a search field and the keyboard. */
+const RESULTS_CLEARANCE = 150;
+
+function renderKeyboardAwareScroller(scrollViewProps) {
+  return (
+    <KeyboardAwareScrollView
+      {...scrollViewProps}
+      bottomOffset={RESULTS_CLEARANCE}
+      disableScrollOnKeyboardHide
+    />
+  );
+}
 
 function getItemId(item) {
   return item.id;
@@ -38,7 +52,8 @@ function flattenSections(sections, getItemKey) {
  *
  * `sections` is a memoised array of `{ key, title, items, rowType }`. An empty section is omitted, and
  * one without `title` has no heading. `renderRow(item, section)` must be memoised too. Rows of one
- * `rowType` are recycled for other items, so they must not keep state.
+ * `rowType` are recycled for other items, so they must not keep state. `isSearchable` lets the rows,
+ * and a search field in `header`, scroll clear of the keyboard.
  */
 export function CardList({
   sections,
@@ -47,6 +62,7 @@ export function CardList({
   header,
   footer,
   emptyState,
+  isSearchable = false,
   bottomPadding = 2 * spacing.xl,
 }) {
   const cells = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
@@ -80,6 +96,7 @@ export function CardList({
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingBottom: bottomPadding, paddingHorizontal: spacing.lg }}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+      renderScrollComponent={isSearchable ? renderKeyboardAwareScroller : undefined}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />

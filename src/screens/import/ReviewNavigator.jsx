@@ -9,7 +9,9 @@ export const ReviewStack = createNativeStackNavigator();
 export function ReviewNavigator({ review, children }) {
   return (
     <ReviewContext value={review}>
-      <ReviewStack.Navigator screenOptions={{ headerShown: false }}>
+      <ReviewStack.Navigator
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         {children}
         <ReviewStack.Screen name="PayeeGroup" component={PayeeGroupScreen} />
         <ReviewStack.Screen name="PayeeRow" component={PayeeGroupScreen} />
