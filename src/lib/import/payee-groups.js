@@ -54,7 +54,6 @@ function createGroup(key, transactions, { rulesByGroupKey, sourcesByGroupKey, om
     categoryId,
     oppositeCategoryId: rulesByGroupKey.get(oppositeKey)?.categoryId ?? null,
     businessUsePercent: findSharedValue(displayed, 'businessUsePercent'),
-    chargesFullGst: followsRule && rule.chargesFullGst,
     source: (followsRule && sourcesByGroupKey?.get(key)) || null,
     questions,
     status: included.length > 0 ? getGroupStatus(questions) : 'omitted',
