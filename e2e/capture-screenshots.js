@@ -10,6 +10,7 @@ const MAX_FULL_HEIGHT = 2400;
 /** Runs in the page. Returns the greatest height that a scroll view holds beyond its bounds. */
 function measureOverflowHeight() {
   const overflowHeights = [...document.body.querySelectorAll('*')]
+    .filter(element => element.checkVisibility({ visibilityProperty: true }))
     .filter(element => /auto|scroll/.test(getComputedStyle(element).overflowY))
     .map(element => element.scrollHeight - element.clientHeight);
   return Math.max(0, ...overflowHeights);

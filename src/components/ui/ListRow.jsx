@@ -1,13 +1,83 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AmountText } from './AmountText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+/** The screen's and the row's padding, and a tile. */
+const RESERVED_WIDTH = 124;
+/** The next two are at the default text size. */
+const MIN_TITLE_WIDTH = 96;
+const VALUE_CHARACTER_WIDTH = 8.5;
+
+function RowTexts({
+  title,
+  titleColor,
+  titleLineLimit,
+  subtitle,
+  subtitleBadge,
+  value,
+  valueColor,
+  valueBadge,
+  caption,
+}) {
+  const { width, fontScale } = useWindowDimensions();
+  const valueWidth = (value ? value.length : 0) * VALUE_CHARACTER_WIDTH;
+  const isStacked =
+    Boolean(value) && (MIN_TITLE_WIDTH + valueWidth) * fontScale > width - RESERVED_WIDTH;
+
+  const titleText = (
+    <AppText variant="label" color={titleColor} numberOfLines={titleLineLimit} style={styles.start}>
+      {title}
+    </AppText>
+  );
+  const subtitleText = Boolean(subtitle) && (
+    <AppText variant="caption" color="secondaryText" style={styles.start}>
+      {subtitle}
+    </AppText>
+  );
+  const valueText = Boolean(value) && <AmountText color={valueColor}>{value}</AmountText>;
+  const captionText = Boolean(caption) && (
+    <AmountText variant="caption" color="secondaryText">
+      {caption}
+    </AmountText>
+  );
+  const hasCaptionLine = !isStacked && Boolean(caption || valueBadge);
+
+  return (
+    <View style={styles.lines}>
+      <View style={styles.line}>
+        {titleText}
+        {!isStacked && valueText}
+      </View>
+      {Boolean(subtitle || subtitleBadge || hasCaptionLine) && (
+        <View style={styles.line}>
+          {subtitleBadge}
+          {subtitleText}
+          {hasCaptionLine && (
+            <View style={styles.figures}>
+              {valueBadge}
+              {captionText}
+            </View>
+          )}
+        </View>
+      )}
+      {isStacked && (
+        <View style={styles.figures}>
+          {valueText}
+          {valueBadge}
+          {captionText}
+        </View>
+      )}
+    </View>
+  );
+}
+
 /**
- * A row of up to two lines. A right-hand part that does not fit wraps below the left-hand part.
+ * A row of two lines. When `value` leaves too little room for `title`, the right-hand texts move to
+ * a third line.
  *
  *     leading   title                     value                trailing or chevron   action
  *               subtitleBadge subtitle    valueBadge caption
@@ -34,43 +104,17 @@ export function ListRow({
   const row = (
     <Container accessible style={[styles.row, action && styles.rowWithAction]} {...containerProps}>
       {leading}
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText
-            variant="label"
-            color={titleColor}
-            numberOfLines={titleLineLimit}
-            style={styles.start}
-          >
-            {title}
-          </AppText>
-          {Boolean(value) && (
-            <AmountText color={valueColor} style={styles.value}>
-              {value}
-            </AmountText>
-          )}
-        </View>
-        {Boolean(subtitle || subtitleBadge || caption || valueBadge) && (
-          <View style={styles.line}>
-            {subtitleBadge}
-            {Boolean(subtitle) && (
-              <AppText variant="caption" color="secondaryText" style={styles.start}>
-                {subtitle}
-              </AppText>
-            )}
-            {Boolean(caption || valueBadge) && (
-              <View style={styles.end}>
-                {valueBadge}
-                {Boolean(caption) && (
-                  <AmountText variant="caption" color="secondaryText">
-                    {caption}
-                  </AmountText>
-                )}
-              </View>
-            )}
-          </View>
-        )}
-      </View>
+      <RowTexts
+        title={title}
+        titleColor={titleColor}
+        titleLineLimit={titleLineLimit}
+        subtitle={subtitle}
+        subtitleBadge={subtitleBadge}
+        value={value}
+        valueColor={valueColor}
+        valueBadge={valueBadge}
+        caption={caption}
+      />
       {trailing}
       {hasChevron && (
         <View style={styles.chevron}>
@@ -104,15 +148,12 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
   line: { alignItems: 'flex-start', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
   start: { flexBasis: '45%', flexGrow: 1 },
-  value: { marginLeft: 'auto' },
-  end: {
+  figures: {
     alignItems: 'center',
     columnGap: 6,
     flexDirection: 'row',
     flexShrink: 1,
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    marginLeft: 'auto',
   },
   chevron: { marginHorizontal: -spacing.xs },
 });
