@@ -1,7 +1,7 @@
 import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRoundSummary } from '../../contexts/use-period-summary';
-import { listGstColumns } from '../../lib/gst-chart';
+import { listGstColumns } from '../../lib/compare/gst-chart';
 import { getRangeCycle } from '../../lib/period-dates';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

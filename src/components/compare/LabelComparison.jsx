@@ -1,6 +1,6 @@
 import { usePeriodSummary } from '../../contexts/use-period-summary';
 import { describeNetChange, listComparisonSections } from '../../lib/compare/label-comparison';
-import { describeNetAmount } from '../../lib/net-amount-text';
+import { describeNetAmount } from '../../lib/periods/net-amount-text';
 import { formatPeriodName } from '../../lib/period-dates';
 import { hasMonthlyStatements } from '../../lib/tax/summary';
 import { HeroCard, HeroFigure, HeroStats } from '../ui/HeroCard';

@@ -5,7 +5,7 @@ import { memo, useCallback, useMemo, useState } from 'react';
 import { useRepositories } from '../../contexts/RecordsContext';
 import { groupBy } from '../../lib/arrays';
 import { formatFinancialYear, formatPeriodName } from '../../lib/period-dates';
-import { describePeriodDeletion } from '../../lib/period-entries';
+import { describePeriodDeletion } from '../../lib/periods/period-change-text';
 import { ActionSheet } from '../ui/ActionSheet';
 import { CardList } from '../ui/CardList';
 import { useDialogs } from '../ui/DialogProvider';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
 import { usePeriodSummary } from '../../contexts/use-period-summary';
 import { formatDate } from '../../lib/dates';
-import { describeDueDate } from '../../lib/due-date-text';
-import { describeNetAmount } from '../../lib/net-amount-text';
+import { describeDueDate } from '../../lib/periods/due-date-text';
+import { describeNetAmount } from '../../lib/periods/net-amount-text';
 import {
   formatPeriodName,
   formatShortPeriodName,

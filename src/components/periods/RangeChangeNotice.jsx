@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { usePeriodLines } from '../../contexts/use-period-lines';
-import { describeLinesOutsideRange } from '../../lib/period-entries';
+import { describeLinesOutsideRange } from '../../lib/periods/period-change-text';
 import { Banner } from '../ui/Banner';
 
 /** Warns when the period has entries dated outside `range`. */

@@ -1,5 +1,5 @@
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
-import { describeDueDate } from '../../lib/due-date-text';
+import { describeDueDate } from '../../lib/periods/due-date-text';
 import { calculateDueDate } from '../../lib/tax/due-dates';
 import { AppText } from '../ui/AppText';
 import { HeroCard, HeroFigure } from '../ui/HeroCard';

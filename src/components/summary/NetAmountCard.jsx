@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
 import { getLabel } from '../../lib/bas-labels';
-import { describeDueDate } from '../../lib/due-date-text';
+import { describeDueDate } from '../../lib/periods/due-date-text';
 import { calculateDueDate } from '../../lib/tax/due-dates';
 import { describeIncompleteFigures } from '../../lib/tax/summary-notes';
 import { buildSummaryRow, formatSummaryAmount, getNetDirection } from '../../lib/tax/summary-rows';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
 import { formatDate } from '../../lib/dates';
-import { describeDueDate } from '../../lib/due-date-text';
+import { describeDueDate } from '../../lib/periods/due-date-text';
 import { formatDollars } from '../../lib/money';
 import { listWithholdingMonths } from '../../lib/tax/withholding-months';
 import { Hint } from '../ui/Hint';

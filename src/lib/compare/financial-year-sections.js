@@ -1,5 +1,5 @@
 import { BAS_LABELS, getLabel } from '../bas-labels';
-import { describeNetAmount } from '../net-amount-text';
+import { describeNetAmount } from '../periods/net-amount-text';
 import { getFinancialYearStart } from '../period-dates';
 import { listFinancialYearTotals } from '../tax/financial-year-totals';
 import { formatSummaryAmount } from '../tax/summary-rows';

@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from '../arrays';
-import { calculateBarFraction } from '../bar-scale';
+import { calculateBarFraction } from './bar-scale';
 
 /**
  * Merges one result of `sumSpendingByCategory` for each period into `[{ categoryId, name, bars }]`,

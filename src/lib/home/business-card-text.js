@@ -1,5 +1,5 @@
 import { formatAbn } from '../abn';
-import { describeNetAmount } from '../net-amount-text';
+import { describeNetAmount } from '../periods/net-amount-text';
 import { formatPeriodName } from '../period-dates';
 import { calculateDueDate } from '../tax/due-dates';
 import { summariseTotals } from '../tax/summary';

@@ -1,5 +1,9 @@
-import { describeDueDate, describeTimeUntilDue, formatShortDueDate } from '../due-date-text';
-import { describeNetAmount } from '../net-amount-text';
+import {
+  describeDueDate,
+  describeTimeUntilDue,
+  formatShortDueDate,
+} from '../periods/due-date-text';
+import { describeNetAmount } from '../periods/net-amount-text';
 import { formatPeriodName } from '../period-dates';
 import { summariseTotals } from '../tax/summary';
 

@@ -1,4 +1,4 @@
-import { formatSummaryAmount, getNetDirection } from './tax/summary-rows';
+import { formatSummaryAmount, getNetDirection } from '../tax/summary-rows';
 
 /** Returns the parts of `$312 refund`, and `fullText`, which also says when it is incomplete. */
 export function describeNetAmount({ netCents, isRounded, isComplete }) {

@@ -1,4 +1,4 @@
-import { listGstColumns } from '../../../src/lib/gst-chart';
+import { listGstColumns } from '../../../src/lib/compare/gst-chart';
 import { getRangeForDate, shiftRange } from '../../../src/lib/period-dates';
 import { buildPeriod, buildPeriodRecords, buildPurchase, buildSale } from '../../builders';
 

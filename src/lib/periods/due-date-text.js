@@ -1,6 +1,6 @@
 // The app cannot know what was lodged, so no text here calls a statement late or overdue.
-import { countDaysBetween, formatDate, splitDate } from './dates';
-import { formatCount } from './text';
+import { countDaysBetween, formatDate, splitDate } from '../dates';
+import { formatCount } from '../text';
 
 function isSameYear(firstDate, secondDate) {
   return splitDate(firstDate).year === splitDate(secondDate).year;

@@ -1,7 +1,7 @@
-import { sumBy } from './arrays';
-import { formatPeriodName, isDateInRange } from './period-dates';
-import { formatLineCount } from './tax/checks/line-groups';
-import { formatCount, formatList } from './text';
+import { sumBy } from '../arrays';
+import { formatPeriodName, isDateInRange } from '../period-dates';
+import { formatLineCount } from '../tax/checks/line-groups';
+import { formatCount, formatList } from '../text';
 
 /** Names everything that deleting `period` removes. */
 export function describePeriodDeletion({ status, lineTotals, instalmentMethod }) {

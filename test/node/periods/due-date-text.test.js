@@ -1,4 +1,4 @@
-import { describeDueDate, describeTimeUntilDue } from '../../../src/lib/due-date-text';
+import { describeDueDate, describeTimeUntilDue } from '../../../src/lib/periods/due-date-text';
 
 test.each([
   ['2027-01-21', '2027-01-08', 'Due Thu 21 Jan'],

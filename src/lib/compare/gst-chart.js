@@ -1,8 +1,8 @@
 import { calculateBarFraction } from './bar-scale';
-import { splitDate } from './dates';
-import { formatPeriodName, formatShortPeriodName } from './period-dates';
-import { summariseTotals } from './tax/summary';
-import { formatSummaryAmount } from './tax/summary-rows';
+import { splitDate } from '../dates';
+import { formatPeriodName, formatShortPeriodName } from '../period-dates';
+import { summariseTotals } from '../tax/summary';
+import { formatSummaryAmount } from '../tax/summary-rows';
 
 const MAX_COLUMN_COUNT = 24;
 const GST_LABEL_CODES = ['1A', '1B'];
