@@ -32,3 +32,11 @@ export function getLabel(code) {
 export function formatLabelName(code) {
   return `${getLabel(code).name} (${code})`;
 }
+
+/** Returns `[{ id, title, rows }]` for each of `BAS_SECTIONS` that is the `section` of any row. */
+export function groupBySection(rows) {
+  return BAS_SECTIONS.map(section => ({
+    ...section,
+    rows: rows.filter(row => row.section === section.id),
+  })).filter(section => section.rows.length > 0);
+}

@@ -6,7 +6,6 @@ import { AppText } from '../ui/AppText';
 import { Badge, CodeBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { splitDisplayText } from './split-display-text';
 
 /** With less room than this at the default text size, the value moves below the name. */
 const MIN_NAME_WIDTH = 112;
@@ -24,7 +23,7 @@ function NameAndValue({ name, value }) {
 
 /**
  * A BAS label and its value, read as "1A GST on sales, $7,820". `row` is a summary row, of which
- * only `name` and `displayText` are required. With `onPress` it is a button that ends in `icon`.
+ * only `name` and `valueText` are required. With `onPress` it is a button that ends in `icon`.
  * `hasIconSpace` aligns the value of a row without `onPress` with those of buttons.
  */
 export function LabelRow({
@@ -36,8 +35,15 @@ export function LabelRow({
   hasIconSpace = false,
   onPress,
 }) {
-  const { code, name, explanation, displayText, isIncomplete } = row;
-  const { valueText, direction } = splitDisplayText(row);
+  const {
+    code,
+    name,
+    explanation,
+    valueText,
+    direction,
+    displayText = valueText,
+    isIncomplete,
+  } = row;
   const Container = onPress ? Touchable : View;
   const labelParts = [
     code ? `${code} ${name}` : name,

@@ -5,7 +5,7 @@ import { getLabel } from '../../lib/bas-labels';
 import { describeDueDate } from '../../lib/periods/due-date-text';
 import { calculateDueDate } from '../../lib/tax/due-dates';
 import { describeIncompleteFigures } from '../../lib/tax/summary-notes';
-import { buildSummaryRow, formatSummaryAmount, getNetDirection } from '../../lib/tax/summary-rows';
+import { buildSummaryRow, formatSummaryAmount } from '../../lib/tax/summary-rows';
 import { createStylesHook } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -16,7 +16,7 @@ export function NetAmountCard({ period, summary }) {
   const styles = useStyles();
   const dueDate = calculateDueDate(period, useRateTable());
   const today = useToday();
-  const { code, name, value, subRow } = buildSummaryRow('9', period, summary);
+  const { code, name, valueText, direction, subRow } = buildSummaryRow('9', period, summary);
   const stats = ['8A', '8B'].map(totalCode => ({
     label: `${totalCode} ${getLabel(totalCode).name}`,
     value: formatSummaryAmount(summary.labels[totalCode], summary),
@@ -24,10 +24,7 @@ export function NetAmountCard({ period, summary }) {
 
   return (
     <HeroCard title={`${code} · ${name}`} tag={describeDueDate(dueDate, today)}>
-      <HeroFigure
-        value={formatSummaryAmount(value, summary)}
-        suffix={getNetDirection(summary.netCents)}
-      />
+      <HeroFigure value={valueText} suffix={direction} />
       {subRow && (
         <AppText variant="captionStrong" color="onGradient">
           {`${subRow.name}: ${subRow.displayText}`}

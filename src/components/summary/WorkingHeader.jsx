@@ -2,15 +2,13 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { HeroCard, HeroFigure } from '../ui/HeroCard';
 import { IncompleteBanner } from './IncompleteBanner';
-import { splitDisplayText } from './split-display-text';
 
 /** A label's value, formula and help. */
 export function WorkingHeader({ working, period }) {
-  const { valueText, direction } = splitDisplayText(working);
   return (
     <>
       <HeroCard title={working.explanation}>
-        <HeroFigure value={valueText} suffix={direction} />
+        <HeroFigure value={working.valueText} suffix={working.direction} />
         <AppText variant="caption" color="onGradient">
           {working.formula}
         </AppText>

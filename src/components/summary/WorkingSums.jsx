@@ -32,14 +32,14 @@ export function WorkingSums({ working, isRounded, onOpenLabel }) {
       {working.components.map(({ code, name, cents }) => (
         <LabelRow
           key={code}
-          row={{ code, name, displayText: formatSummaryAmount(cents, { isRounded }) }}
+          row={{ code, name, valueText: formatSummaryAmount(cents, { isRounded }) }}
           onPress={() => onOpenLabel(code)}
         />
       ))}
       {amounts.map(({ description, explanation, cents }) => (
         <LabelRow
           key={description}
-          row={{ name: description, explanation, displayText: formatCents(cents) }}
+          row={{ name: description, explanation, valueText: formatCents(cents) }}
         />
       ))}
       <LabelRow

@@ -9,7 +9,7 @@ export function formatFindingCount(findings) {
 export function getFindingLink({ id, kind, lineType, lineIds }, period) {
   const params = { periodId: period.id };
   if (kind === 'damagedRecords') {
-    return { label: 'Restore a backup', routeName: 'Backup' };
+    return { label: 'Restore a backup', routeName: 'Restore' };
   }
   if (kind === 'rowsToReview' && period.status === 'draft') {
     return { label: 'Review rows', routeName: 'ImportReview', params };

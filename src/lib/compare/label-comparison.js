@@ -1,8 +1,6 @@
-import { BAS_LABELS, BAS_SECTIONS } from '../bas-labels';
+import { BAS_LABELS, groupBySection } from '../bas-labels';
 import { scaleToInteger } from '../rounding';
 import { buildSummaryRow, formatSummaryAmount, listSummaryRows } from '../tax/summary-rows';
-
-const GST_LABEL_CODES = ['G1', '1A', '1B'];
 
 function describeChange(fromRow, toRow, summary) {
   if (fromRow.value === null || toRow.value === null || toRow.valueType === 'reasonCode') {
@@ -43,14 +41,10 @@ export function listComparisonSections(from, to) {
     .flatMap(({ period, summary }) => listSummaryRows(period, summary))
     .filter(row => row.code !== '9' && (row.isInUse || row.isIncomplete))
     .map(row => row.code);
-  const codes = new Set([...GST_LABEL_CODES, ...usedCodes]);
-  const rows = BAS_LABELS.filter(({ code }) => codes.has(code)).map(label =>
-    compareLabel(label, from, to),
+  const labels = BAS_LABELS.filter(
+    ({ code, section }) => section === 'gst' || usedCodes.includes(code),
   );
-  return BAS_SECTIONS.map(section => ({
-    ...section,
-    rows: rows.filter(row => row.section === section.id),
-  })).filter(section => section.rows.length > 0);
+  return groupBySection(labels.map(label => compareLabel(label, from, to)));
 }
 
 function describeNetDirection(fromCents, toCents) {

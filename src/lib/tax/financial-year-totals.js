@@ -40,7 +40,6 @@ function sumFinancialYear(periods, options) {
     labels: { ...labels, 9: Math.abs(netCents) },
     netCents,
     isComplete: summaries.every(summary => summary.isComplete),
-    includesMonthlyStatements: statementLabels.length > 0,
   };
 }
 

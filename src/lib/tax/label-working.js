@@ -1,11 +1,11 @@
 import { sumBy } from '../arrays';
 import { formatLabelName, getLabel } from '../bas-labels';
-import { formatPeriodName } from '../period-dates';
 import { applyInstalmentRate, calculateInstalment, getAppliedRate } from './instalments';
 import { COMPONENT_CODES, getDeficit } from './label-rules';
 import { EFFECT_VISITORS, getWithholdingMonth, WITHHOLDING_LABEL_CODES } from './line-effects';
 import { sumLines } from './line-totals';
 import { isWithholdingMonthOnBas, summariseTotals } from './summary';
+import { describeStatementMonths } from './summary-notes';
 import { buildSummaryRow, formatSummaryAmount, PERIOD_FIELDS_BY_CODE } from './summary-rows';
 
 const OPPOSITE_GST_CODES = { '1A': '1B', '1B': '1A' };
@@ -80,14 +80,6 @@ function listComponents(code, period, summary) {
   return (COMPONENT_CODES[code] ?? []).map(buildComponent);
 }
 
-function describeMonthlyStatements({ section }, { monthlyStatements }) {
-  if (section !== 'wages' || monthlyStatements.length === 0) {
-    return null;
-  }
-  const monthNames = monthlyStatements.map(formatPeriodName).join(' and ');
-  return `${monthNames} are left out, because they go on their own instalment activity statements.`;
-}
-
 /**
  * Returns the label's summary row, which includes its `formula`, plus how its value arises:
  *
@@ -115,6 +107,6 @@ export function buildLabelWorking(code, periodRecords, options) {
     steps,
     sumCents: hasAmount ? sumCents : null,
     droppedCents: hasAmount ? sumCents - row.value : null,
-    note: describeMonthlyStatements(row, summary),
+    note: row.section === 'wages' ? describeStatementMonths(summary) : null,
   };
 }

@@ -1,4 +1,4 @@
-import { BAS_LABELS, BAS_SECTIONS, getLabel } from '../bas-labels';
+import { BAS_LABELS, getLabel, groupBySection } from '../bas-labels';
 import { formatCents, formatDollars } from '../money';
 import { calculateInstalment, VARIATION_REASONS } from './instalments';
 
@@ -75,7 +75,9 @@ function buildSubRow(code, summary) {
  * Returns the label's fields from `BAS_LABELS`, plus:
  *
  * - `value`: cents, a percentage or a reason code, by `valueType`. Null when there is none.
- * - `displayText`: the formatted value. Label 9 ends in `payable` or `refund`.
+ * - `valueText`: the formatted value.
+ * - `direction`: `payable` or `refund` for label 9, and null for any other.
+ * - `displayText`: `valueText`, followed by any `direction`.
  * - `isInUse`: the label is not zero, or the period's instalment method asks for it.
  * - `isIncomplete`: the label depends on an unknown amount.
  * - `subRow`: `{ name, displayText }` to show directly below the row, or null.
@@ -85,11 +87,14 @@ export function buildSummaryRow(code, period, summary) {
   const isInUse = summary.labels[code] > 0 || listInstalmentCodes(period).includes(code);
   const value = getLabelValue(label, period, summary, isInUse);
   const valueText = formatLabelValue(label, value, summary, isInUse);
+  const direction = code === '9' ? getNetDirection(summary.netCents) : null;
   return {
     ...label,
     explanation: getExplanation(label, value),
     value,
-    displayText: code === '9' ? `${valueText} ${getNetDirection(summary.netCents)}` : valueText,
+    valueText,
+    direction,
+    displayText: direction ? `${valueText} ${direction}` : valueText,
     isInUse,
     isIncomplete: summary.incompleteLabels.includes(code),
     subRow: buildSubRow(code, summary),
@@ -107,13 +112,9 @@ export function listSummaryRows(period, summary) {
   return rows.filter(row => isRowShown(row, summary));
 }
 
-/** Returns `[{ id, title, rows }]`, one item for each of `BAS_SECTIONS`. */
+/** Returns the result of `listSummaryRows` as `[{ id, title, rows }]`. */
 export function listSummarySections(period, summary) {
-  const rows = listSummaryRows(period, summary);
-  return BAS_SECTIONS.map(section => ({
-    ...section,
-    rows: rows.filter(row => row.section === section.id),
-  }));
+  return groupBySection(listSummaryRows(period, summary));
 }
 
 /** Returns the rows of one of `summary.monthlyStatements`, in the shape of the summary's rows. */

@@ -87,7 +87,7 @@ test('gives a percentage no sum', () => {
 
 test('names the months that a monthly withholder’s BAS leaves out', () => {
   expect(buildWorking('W1', { period: { withholdingCycle: 'monthly' } }).note).toContain(
-    'October 2026 and November 2026 are left out',
+    'October 2026 and November 2026 aren’t on this BAS',
   );
 });
 

@@ -75,6 +75,14 @@ describe('checks', () => {
     expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   });
 
+  test('opens Restore from the finding about damaged records', async () => {
+    await openChecksWithDamagedPage();
+
+    await pressButton('Restore a backup');
+
+    expect(screen.getByText('Choose a backup file')).toBeOnTheScreen();
+  });
+
   test('clears the mark of damaged records after a confirmation', async () => {
     const app = await openChecksWithDamagedPage();
 

@@ -18,7 +18,6 @@ function hashText(text) {
  */
 export function createFinding({
   kind,
-  section,
   title,
   detail,
   isAdvisory,
@@ -28,7 +27,7 @@ export function createFinding({
 }) {
   const lineIds = lines.map(line => line.id);
   const checksum = isAdvisory ? sumBy(occurrenceKeys ?? lineIds, hashText) : 0;
-  return { id: `${kind}:${checksum}`, kind, section, title, detail, isAdvisory, lineType, lineIds };
+  return { id: `${kind}:${checksum}`, kind, title, detail, isAdvisory, lineType, lineIds };
 }
 
 /**

@@ -18,8 +18,7 @@ export function getCachedFindings(input) {
 export function loadFindings(input) {
   const { period, lines, previousPeriod } = input;
   if (!getCachedFindings(input)) {
-    const periodRecords = { period: { ...period, dismissedFindingIds: [] }, ...lines };
-    const findings = listFindings({ periodRecords, previousPeriod });
+    const findings = listFindings({ periodRecords: { period, ...lines }, previousPeriod });
     cacheByLines.set(lines, { key: buildCacheKey(input), findings });
   }
   return cacheByLines.get(lines).findings;

@@ -35,7 +35,6 @@ export function checkDoubtfulGstClaims({ transactions }) {
   }
   return createFinding({
     kind: 'doubtfulGstClaims',
-    section: 'gst',
     title: `GST claimed on ${formatLineCount('transactions', lines.length)} that may have none`,
     detail: 'Wages, super, bank fees and payments to the ATO have no GST to claim.',
     isAdvisory: true,
@@ -51,7 +50,6 @@ export function checkNegativeSales({ transactions }, { lineTotals }) {
   }
   return createFinding({
     kind: 'negativeSales',
-    section: 'gst',
     title: `Refunds are ${formatCents(-salesCents)} more than sales`,
     detail: `${formatLabelName('G1')} cannot be negative, so it shows $0. If you refunded a sale from an earlier BAS, mark the refund that way.`,
     isAdvisory: true,
@@ -79,7 +77,6 @@ export function checkFuelWithoutPurchase({ period, transactions, fuelEntries }) 
   }
   return createFinding({
     kind: 'fuelWithoutPurchase',
-    section: 'fuel',
     title: 'Fuel tax credits, but no fuel purchase',
     detail:
       'A fuel entry does not claim the GST on the fuel. Add the purchase under GST to claim that too.',

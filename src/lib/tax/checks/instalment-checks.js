@@ -15,7 +15,6 @@ export function checkMissingInstalmentFigures({ period }) {
   const missingNames = missingLabelCodes.map(formatLabelName).join(' and ');
   return createFinding({
     kind: 'missingInstalmentFigures',
-    section: 'instalments',
     title: 'Your instalment is not finished',
     detail: `Fill in ${missingNames}. Until then, the net amount leaves your instalment out.`,
     isAdvisory: false,
@@ -29,7 +28,6 @@ export function checkUnconfirmedInstalment({ period }) {
   const labelName = formatLabelName(period.instalmentMethod === 'rate' ? 'T2' : 'T7');
   return createFinding({
     kind: 'unconfirmedInstalment',
-    section: 'instalments',
     title: 'Confirm your instalment',
     detail: `${labelName} was copied from an earlier period. Check it against this BAS, because the ATO can change it.`,
     isAdvisory: false,
@@ -43,7 +41,6 @@ export function checkMissingTaxEstimate({ period }) {
   }
   return createFinding({
     kind: 'missingTaxEstimate',
-    section: 'instalments',
     title: 'Your varied instalment has no tax estimate',
     detail: `The ATO’s form also asks for ${formatLabelName('T8')} when you vary the amount.`,
     isAdvisory: true,
@@ -61,7 +58,6 @@ export function checkOmittedInstalment({ period }, { previousPeriod }) {
   }
   return createFinding({
     kind: 'omittedInstalment',
-    section: 'instalments',
     title: 'An instalment last quarter, but none now',
     detail: `${formatPeriodName(previousPeriod)} had a PAYG instalment. Check whether this BAS shows an amount or a rate too.`,
     isAdvisory: true,

@@ -1,5 +1,3 @@
-import { groupBy } from '../../arrays';
-import { getLabel } from '../../bas-labels';
 import { formatCount } from '../../text';
 
 const NOUNS_BY_LINE_TYPE = {
@@ -13,18 +11,13 @@ export function formatLineCount(lineType, lineCount) {
   return formatCount(lineCount, ...NOUNS_BY_LINE_TYPE[lineType]);
 }
 
-/** Splits the lines that count on the BAS into `[{ lineType, section, lines }]`. */
+/** Returns the lines that count on the BAS as `[{ lineType, lines }]`. */
 export function listLineGroups({ transactions, payRuns, fuelEntries, manualEntries }) {
   const reportedTransactions = transactions.filter(({ gstStatus }) => gstStatus !== 'excluded');
-  const entriesBySection = groupBy(manualEntries, entry => getLabel(entry.label).section);
   return [
-    { lineType: 'transactions', section: 'gst', lines: reportedTransactions },
-    { lineType: 'payRuns', section: 'wages', lines: payRuns },
-    { lineType: 'fuelEntries', section: 'fuel', lines: fuelEntries },
-    ...[...entriesBySection].map(([section, lines]) => ({
-      lineType: 'manualEntries',
-      section,
-      lines,
-    })),
+    { lineType: 'transactions', lines: reportedTransactions },
+    { lineType: 'payRuns', lines: payRuns },
+    { lineType: 'fuelEntries', lines: fuelEntries },
+    { lineType: 'manualEntries', lines: manualEntries },
   ];
 }

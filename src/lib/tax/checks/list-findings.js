@@ -42,14 +42,13 @@ export function omitDismissedFindings(findings, period) {
 }
 
 /**
- * Returns the undismissed findings of "Check before you lodge", as
- * `[{ id, kind, section, title, detail, isAdvisory, lineType, lineIds }]`. `section` is where the
- * user fixes the finding, and `lineType` is null for a finding without lines.
+ * Returns the findings of "Check before you lodge", dismissed or not, as
+ * `[{ id, kind, title, detail, isAdvisory, lineType, lineIds }]`. `lineType` is null for a finding
+ * without lines.
  *
  * `previousPeriod` is the result of `findPreviousInstalmentPeriod`, and may be null.
  */
 export function listFindings({ periodRecords, previousPeriod }) {
   const context = { previousPeriod, lineTotals: sumLines(periodRecords) };
-  const findings = CHECKS.flatMap(runCheck => runCheck(periodRecords, context) ?? []);
-  return omitDismissedFindings(findings, periodRecords.period);
+  return CHECKS.flatMap(runCheck => runCheck(periodRecords, context) ?? []);
 }

@@ -59,7 +59,6 @@ function createGapFinding(gaps) {
   const gapTexts = gaps.map(gap => gap.map(pay => formatDate(pay.date, 'dayMonth')).join(' and '));
   return createFinding({
     kind: 'payGap',
-    section: 'wages',
     title: `A pay may be missing for ${employeeLabel}`,
     detail: `They are paid ${frequency}, but have no pay between ${gapTexts.join(', or between ')}.`,
     isAdvisory: true,

@@ -11,7 +11,6 @@ export function checkDamagedRecords({ period }) {
   }
   return createFinding({
     kind: 'damagedRecords',
-    section: 'gst',
     title: 'Some records could not be read',
     detail: 'They are missing from these figures. Restore a backup or enter them again.',
     isAdvisory: false,
@@ -25,7 +24,6 @@ export function checkRowsToReview({ transactions }) {
   }
   return createFinding({
     kind: 'rowsToReview',
-    section: 'gst',
     title: `${formatCount(lines.length, 'imported row')} to review`,
     detail:
       'A bank statement does not say everything. Your GST may change once you review each row.',
@@ -42,7 +40,6 @@ export function checkMissingFuelRates({ fuelEntries }) {
   }
   return createFinding({
     kind: 'missingFuelRates',
-    section: 'fuel',
     title: `Rate unavailable for ${formatLineCount('fuelEntries', lines.length)}`,
     detail: `${formatLabelName('7D')} leaves this fuel out. Check the date, or enter the rate from the ATO’s website.`,
     isAdvisory: false,
@@ -58,7 +55,6 @@ export function checkMissingWithholding({ payRuns }) {
   }
   return createFinding({
     kind: 'missingWithholding',
-    section: 'wages',
     title: `Tax withheld is missing for ${formatLineCount('payRuns', lines.length)}`,
     detail: 'No tax table in this app applies. Enter the amount you withheld.',
     isAdvisory: false,

@@ -24,7 +24,6 @@ export function checkUnreportedWages({ period, transactions }, { lineTotals }) {
   }
   return createFinding({
     kind: 'unreportedWages',
-    section: 'wages',
     title: 'Wages paid, but none reported',
     detail: `${formatLabelName('W1')} is $0. Add each pay, or your payroll totals, under Wages.`,
     isAdvisory: true,

@@ -29,17 +29,16 @@ test('finds nothing in a clean period', () => {
 
 describe('unknown amounts', () => {
   test.each([
-    ['rowsToReview', 'gst', 'transactions', buildPurchase({ reviewReasons: ['category'] })],
+    ['rowsToReview', 'transactions', buildPurchase({ reviewReasons: ['category'] })],
     [
       'missingFuelRates',
-      'fuel',
       'fuelEntries',
       buildFuelEntry({ rateCentsPerLitre: null, creditCents: 0 }),
     ],
-    ['missingWithholding', 'wages', 'payRuns', buildPayRun({ payeeType: 'other' })],
-  ])('reports %s with its lines', (kind, section, lineType, line) => {
+    ['missingWithholding', 'payRuns', buildPayRun({ payeeType: 'other' })],
+  ])('reports %s with its lines', (kind, lineType, line) => {
     expect(runChecks({ [lineType]: [line] })).toMatchObject([
-      { kind, section, lineType, lineIds: [line.id], isAdvisory: false },
+      { kind, lineType, lineIds: [line.id], isAdvisory: false },
     ]);
   });
 
@@ -63,12 +62,6 @@ describe('dates outside the period', () => {
     const transfer = buildSale({ gstStatus: 'excluded', date: '2026-09-30' });
 
     expect(runChecks({ transactions: [transfer] })).toEqual([]);
-  });
-
-  test('links a manual entry to the section of its label', () => {
-    const manualEntries = [buildManualEntry({ label: 'W1', date: '2026-09-30' })];
-
-    expect(runChecks({ manualEntries })).toMatchObject([{ section: 'wages' }]);
   });
 });
 

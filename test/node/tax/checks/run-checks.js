@@ -1,9 +1,11 @@
-import { listFindings } from '../../../../src/lib/tax/checks/list-findings';
+import { listFindings, omitDismissedFindings } from '../../../../src/lib/tax/checks/list-findings';
 import { buildPeriodRecords } from '../../../builders';
 
-/** `records` is the argument of `buildPeriodRecords`. */
+/** Returns the undismissed findings. `records` is the argument of `buildPeriodRecords`. */
 export function runChecks(records, previousPeriod = null) {
-  return listFindings({ periodRecords: buildPeriodRecords(records), previousPeriod });
+  const periodRecords = buildPeriodRecords(records);
+  const findings = listFindings({ periodRecords, previousPeriod });
+  return omitDismissedFindings(findings, periodRecords.period);
 }
 
 export function listFindingKinds(records, previousPeriod) {
