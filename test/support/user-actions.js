@@ -26,9 +26,8 @@ export function pressRadio(name) {
   return pressByRole('radio', name);
 }
 
-export async function toggleSwitch(label) {
-  const element = await screen.findByLabelText(label);
-  await dispatchEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
+export function toggleSwitch(name) {
+  return pressByRole('switch', name);
 }
 
 export async function enterText(label, text) {

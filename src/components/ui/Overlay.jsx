@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { hideToast } from './toasts';
 
 const OverlayCountContext = createContext(null);
 
@@ -28,7 +29,9 @@ export function OverlayHost({ children }) {
 export function Overlay({ onDismiss, style, contentStyle, children }) {
   const setOverlayCount = use(OverlayCountContext);
   useEffect(() => {
+    // The keyboard or an earlier toast would cover the overlay's buttons.
     Keyboard.dismiss();
+    hideToast();
     setOverlayCount(count => count + 1);
     return () => setOverlayCount(count => count - 1);
   }, [setOverlayCount]);

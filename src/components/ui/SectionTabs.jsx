@@ -1,19 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-const SLIDE_DURATION_MS = 180;
+import { useAnimatedOffset } from './use-animated-offset';
 
 function Underline({ layout }) {
   const styles = useStyles();
-  const [translateX] = useState(() => new Animated.Value(layout.x));
-  useEffect(() => {
-    const config = { toValue: layout.x, duration: SLIDE_DURATION_MS, useNativeDriver: true };
-    Animated.timing(translateX, config).start();
-  }, [layout.x, translateX]);
+  const translateX = useAnimatedOffset(layout.x);
   return (
     <Animated.View
       style={[styles.underline, { transform: [{ translateX }], width: layout.width }]}

@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../theme/theme';
@@ -7,18 +6,17 @@ import { MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useAnimatedOffset } from './use-animated-offset';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 const SLIDE_DISTANCE = 160;
-const SLIDE_ANIMATION = { toValue: 0, bounciness: 0, speed: 24, useNativeDriver: true };
 
 function SheetPanel({ title, onDismiss, isTall, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
   const keyboardHeight = useKeyboardHeight();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-  useEffect(() => Animated.spring(translateY, SLIDE_ANIMATION).start(), [translateY]);
+  const translateY = useAnimatedOffset(0, SLIDE_DISTANCE);
 
   const panelStyle = {
     height: isTall ? maxHeight : undefined,

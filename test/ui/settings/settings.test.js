@@ -18,8 +18,7 @@ test('moves the rounding switch back when the write fails', async () => {
 
   await toggleSwitch('Round to whole dollars');
 
-  const { value, on } = screen.getByLabelText('Round to whole dollars').props;
-  expect(value ?? on).toBe(true);
+  expect(screen.getByRole('switch', { name: 'Round to whole dollars' })).toBeChecked();
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
 });
 
