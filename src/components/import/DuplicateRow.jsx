@@ -1,11 +1,10 @@
-import { getTransactionTitle } from '../../lib/transactions/transaction-text';
 import { SwitchRow } from '../ui/SwitchRow';
 import { useAction } from '../ui/use-action';
 import { BankRow, toBankRow } from './BankRow';
 import { useReview } from './review-context';
 
-/** A bank row that matches `existingLine`, with the switch that imports it anyway. */
-export function DuplicateRow({ transaction, existingLine, isIncluded }) {
+/** A bank row that matches a stored line, with the switch that imports it anyway. */
+export function DuplicateRow({ transaction, hint, isIncluded }) {
   const { saveAnswer } = useReview();
   const { runAction } = useAction();
   const target = { importKey: transaction.importKey };
@@ -14,7 +13,7 @@ export function DuplicateRow({ transaction, existingLine, isIncluded }) {
       <BankRow row={toBankRow(transaction)} />
       <SwitchRow
         label="Import anyway"
-        hint={`Same date and amount as “${getTransactionTitle(existingLine)}”`}
+        hint={hint}
         value={isIncluded}
         onChange={value =>
           runAction(() => saveAnswer(target, { type: 'inclusion', isIncluded: value }))

@@ -17,7 +17,10 @@ export function OmittedRowsBanner({ summary, skippedRows }) {
   if (message === '') {
     return null;
   }
-  const needsAttention = duplicateCount > 0 || skippedRows.some(isUnreadableRow);
+  // Beside new rows, one that is already imported may be an identical row of another account.
+  const mayBeOtherAccount = summary.alreadyImportedCount > 0 && summary.rowCount > 0;
+  const needsAttention =
+    duplicateCount > 0 || mayBeOtherAccount || skippedRows.some(isUnreadableRow);
   return (
     <Banner
       icon={needsAttention ? TriangleAlert : CircleSlash}

@@ -5,7 +5,13 @@ import { findCategory } from '../categories';
 import { formatCents, MAX_AMOUNT_CENTS } from '../money';
 import { calculateStandardGst, isReceiptGstTooHigh } from '../tax/gst';
 import { allocateCents } from './allocate-cents';
-import { categoriseRow, getDirection, isReportedSale, mayBeNetOfFees } from './categorise';
+import {
+  categoriseRow,
+  getDirection,
+  isClaimablePurchase,
+  isReportedSale,
+  mayBeNetOfFees,
+} from './categorise';
 import { createFeeDraft } from './draft-transactions';
 import { getGroupKey } from './import-rules';
 import { findSuggestion } from './suggestions';
@@ -26,10 +32,6 @@ function findFeeCategoryId(transaction) {
   return getDirection(transaction) === 'in'
     ? findSuggestion(description, 'in', payeeKey).feeCategoryId
     : null;
-}
-
-function isClaimablePurchase({ kind, gstStatus, categoryId }) {
-  return kind === 'purchase' && gstStatus === 'taxable' && categoryId !== null;
 }
 
 /** Returns those of `transactions` that share an answer of type `receiptGst`. */
@@ -72,8 +74,8 @@ function answerCategory(transactions, { categoryId, businessUsePercent }, contex
   const { asksBusinessUse } = findCategory(categoryId);
   return preferPending(transactions, 'category').map(transaction => {
     const percent = businessUsePercent ?? transaction.businessUsePercent;
-    if (transaction.categoryId === categoryId) {
-      return resolveReason(transaction, 'category', { businessUsePercent: percent });
+    if (transaction.categoryId === categoryId && !transaction.reviewReasons.includes('category')) {
+      return { ...transaction, businessUsePercent: percent };
     }
     const choice = {
       categoryId,

@@ -20,7 +20,7 @@ export function listKeysWithFees(transactions) {
   return transactions.flatMap(({ importKey }) => [importKey, getFeeKey(importKey)]);
 }
 
-function indexByImportKey(transactions) {
+export function indexByImportKey(transactions) {
   return new Map(transactions.map(transaction => [transaction.importKey, transaction]));
 }
 

@@ -10,6 +10,10 @@ export function isReportedSale({ kind, refundType, gstStatus }) {
   return kind === 'sale' && !refundType && gstStatus !== 'excluded';
 }
 
+export function isClaimablePurchase({ kind, gstStatus, categoryId }) {
+  return kind === 'purchase' && gstStatus === 'taxable' && categoryId !== null;
+}
+
 /** `feeCategoryId` is that of the row's suggestion, and is null unless the payer is a platform. */
 export function mayBeNetOfFees(transaction, feeCategoryId) {
   const isFromPlatform = feeCategoryId !== null || transaction.categoryId === 'rideshareFares';

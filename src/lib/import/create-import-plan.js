@@ -1,33 +1,39 @@
 import { isDateInRange } from '../period-dates';
-import { listKeysWithFees } from './apply-answer';
+import { indexByImportKey, listKeysWithFees } from './apply-answer';
 import { categoriseRow } from './categorise';
 import { createDraft, createFeeDraft } from './draft-transactions';
-import { createImportKeyGenerator, getFeeKey } from './import-keys';
+import { createImportKeyGenerator, getCopyKey, getFeeKey } from './import-keys';
 import { FEE_PAYEE_NAME } from './payees';
 import { findPossibleDuplicates } from './possible-duplicates';
 import { createPayeeIdentifier, identifyPayee, suggestRules } from './suggested-rules';
 
-/** Separates the new rows, as `entries` of { row, importKey, payee }, from those not to import. */
-function partitionRows(rows, period, existingKeys) {
+/**
+ * Returns `entries` of { row, importKey, payee } for the rows in `period`. `matchedKeys` are the
+ * stored keys among them, and `copyKeys` the keys that those entries take instead.
+ */
+function identifyRows(rows, { period, importId, existingLinesByKey }) {
   const generateImportKey = createImportKeyGenerator();
   const identifyRowPayee = createPayeeIdentifier();
-  const partition = { entries: [], matchedKeys: new Set(), outsidePeriodCount: 0 };
-  rows.forEach(row => {
-    if (!isDateInRange(row.date, period)) {
-      partition.outsidePeriodCount += 1;
-      return;
-    }
-    const importKey = generateImportKey(row);
-    if (existingKeys.has(importKey)) {
-      partition.matchedKeys.add(importKey);
-    } else {
-      partition.entries.push({ row, importKey, payee: identifyRowPayee(row) });
-    }
-  });
-  return partition;
+  const matchedKeys = new Set();
+  const copyKeys = new Set();
+  const entries = rows
+    .filter(row => isDateInRange(row.date, period))
+    .map(row => {
+      let importKey = generateImportKey(row);
+      if (existingLinesByKey.has(importKey)) {
+        matchedKeys.add(importKey);
+        importKey = getCopyKey(importKey, importId);
+        copyKeys.add(importKey);
+      }
+      return { row, importKey, payee: identifyRowPayee(row) };
+    });
+  return { entries, matchedKeys, copyKeys };
 }
 
-function createDrafts(entries, { period, importId, rulesByGroupKey, feePayee, existingKeys }) {
+function createDrafts(
+  entries,
+  { period, importId, rulesByGroupKey, feePayee, existingLinesByKey },
+) {
   const needsInvoiceDate = period.gstBasis === 'accrual';
   const fieldsByPayee = new Map();
   const drafts = [];
@@ -42,10 +48,15 @@ function createDrafts(entries, { period, importId, rulesByGroupKey, feePayee, ex
       fieldsByPayee.set(payee, categorisePayee(payee, false));
     }
     const hasFee = row.feeCents !== undefined;
-    const fields = hasFee ? categorisePayee(payee, true) : fieldsByPayee.get(payee);
+    const storedFee = existingLinesByKey.get(getFeeKey(importKey));
+    const fields = hasFee || storedFee ? categorisePayee(payee, true) : fieldsByPayee.get(payee);
     const draft = createDraft(row, { importId, importKey, payeeKey: payee.payeeKey }, fields);
     drafts.push(draft);
-    if (hasFee && !existingKeys.has(getFeeKey(importKey))) {
+    if (storedFee && !hasFee) {
+      // The payout's sale was deleted and its fee line was kept, so the sale returns gross.
+      draft.amount += storedFee.amount;
+    }
+    if (hasFee && !storedFee) {
       const choice = rulesByGroupKey.get(feePayee.groupKey);
       const { payeeKey } = feePayee;
       drafts.push(createFeeDraft(draft, { feeCents: row.feeCents, payeeKey, choice }));
@@ -66,8 +77,9 @@ export function createImportPlan({
   importId,
   rateTable,
 }) {
-  const existingKeys = new Set(existingTransactions.map(({ importKey }) => importKey));
-  const { entries, matchedKeys, outsidePeriodCount } = partitionRows(rows, period, existingKeys);
+  const existingLinesByKey = indexByImportKey(existingTransactions);
+  const source = { period, importId, existingLinesByKey };
+  const { entries, matchedKeys, copyKeys } = identifyRows(rows, source);
   const feePayee = identifyPayee(FEE_PAYEE_NAME, 'out');
   const payees = new Set(entries.map(({ payee }) => payee));
   if (entries.some(({ row }) => row.feeCents !== undefined)) {
@@ -75,23 +87,22 @@ export function createImportPlan({
   }
   const choices = suggestRules([...payees], rules, period.businessId);
   const { rulesByGroupKey } = choices;
-  const drafts = createDrafts(entries, {
-    period,
-    importId,
-    rulesByGroupKey,
-    feePayee,
-    existingKeys,
-  });
-  const unmatchedLines = existingTransactions.filter(line => !matchedKeys.has(line.importKey));
-  const possibleDuplicates = findPossibleDuplicates(drafts, unmatchedLines, rateTable);
+  const drafts = createDrafts(entries, { ...source, rulesByGroupKey, feePayee });
+  const alreadyImported = drafts.filter(({ importKey }) => copyKeys.has(importKey));
+  const possibleDuplicates = findPossibleDuplicates(
+    drafts.filter(({ importKey }) => !copyKeys.has(importKey)),
+    existingTransactions.filter(({ importKey }) => !matchedKeys.has(importKey)),
+    rateTable,
+  );
+  const duplicateDrafts = possibleDuplicates.map(pair => pair.transaction);
   return {
     period,
     rateTable,
     ...choices,
     transactions: drafts,
     possibleDuplicates,
-    omittedKeys: new Set(listKeysWithFees(possibleDuplicates.map(pair => pair.transaction))),
-    outsidePeriodCount,
-    alreadyImportedCount: matchedKeys.size,
+    alreadyImported,
+    omittedKeys: new Set(listKeysWithFees([...alreadyImported, ...duplicateDrafts])),
+    outsidePeriodCount: rows.length - entries.length,
   };
 }

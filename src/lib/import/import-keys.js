@@ -16,6 +16,11 @@ export function createImportKeyGenerator() {
   };
 }
 
+/** Returns the key under which import `importId` can add a row whose own key is already stored. */
+export function getCopyKey(importKey, importId) {
+  return `${importKey}|${importId}`;
+}
+
 /** Returns `date|amountCents` of the bank row, whatever the line has been edited to. */
 export function getDateAndAmountKey(importKey) {
   return importKey.split('|', 2).join('|');

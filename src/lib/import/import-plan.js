@@ -3,15 +3,26 @@ import { isFeeKey } from './import-keys';
 import { getGroupKey, getTransactionGroupKey, REMEMBERED_ANSWER_TYPES } from './import-rules';
 import { listPayeeGroups } from './payee-groups';
 
-function listIncluded({ transactions, omittedKeys }) {
-  return omittedKeys.size === 0
+function excludeKeys(transactions, importKeys) {
+  return importKeys.size === 0
     ? transactions
-    : transactions.filter(({ importKey }) => !omittedKeys.has(importKey));
+    : transactions.filter(({ importKey }) => !importKeys.has(importKey));
+}
+
+function listIncluded({ transactions, omittedKeys }) {
+  return excludeKeys(transactions, omittedKeys);
+}
+
+/** A row that is already imported joins its payee's group only while the user includes it. */
+function listGrouped({ transactions, alreadyImported, omittedKeys }) {
+  const hiddenKeys = new Set(listKeysWithFees(alreadyImported).filter(key => omittedKeys.has(key)));
+  return excludeKeys(transactions, hiddenKeys);
 }
 
 function setInclusion(plan, target, isIncluded) {
+  const candidates = target.importKey ? plan.transactions : listGrouped(plan);
   const omittedKeys = new Set(plan.omittedKeys);
-  listKeysWithFees(selectTransactions(plan.transactions, target)).forEach(importKey =>
+  listKeysWithFees(selectTransactions(candidates, target)).forEach(importKey =>
     isIncluded ? omittedKeys.delete(importKey) : omittedKeys.add(importKey),
   );
   return { ...plan, omittedKeys };
@@ -62,7 +73,7 @@ export function answerImportPlan(plan, target, answer) {
     : result.plan;
 }
 
-/** Counts and dates cover bank rows. `reviewCount` also covers their fee lines. */
+/** Counts and dates cover bank rows. `reviewCount` and `invoiceDateCount` also cover fee lines. */
 export function countRows(transactions) {
   const totals = {
     rowCount: 0,
@@ -74,10 +85,10 @@ export function countRows(transactions) {
   };
   transactions.forEach(({ importKey, date, categoryId, reviewReasons }) => {
     totals.reviewCount += reviewReasons.length > 0 ? 1 : 0;
+    totals.invoiceDateCount += reviewReasons.includes('invoiceDate') ? 1 : 0;
     if (!isFeeKey(importKey)) {
       totals.rowCount += 1;
       totals.categorisedCount += categoryId === null ? 0 : 1;
-      totals.invoiceDateCount += reviewReasons.includes('invoiceDate') ? 1 : 0;
       totals.firstDate =
         totals.firstDate === null || date < totals.firstDate ? date : totals.firstDate;
       totals.lastDate = totals.lastDate === null || date > totals.lastDate ? date : totals.lastDate;
@@ -86,18 +97,15 @@ export function countRows(transactions) {
   return totals;
 }
 
-/**
- * Returns everything that the review screen shows. Counts and dates cover the bank rows to be
- * imported; `reviewCount` also covers their fee lines.
- */
+/** Returns everything that the review screen shows, with `countRows` of the rows to be imported. */
 export function summariseImportPlan(plan) {
-  const groups = listPayeeGroups(plan.transactions, plan);
+  const groups = listPayeeGroups(listGrouped(plan), plan);
   return {
     groups,
     ...countRows(listIncluded(plan)),
     uncategorisedPayeeCount: groups.filter(({ status }) => status === 'needsCategory').length,
     outsidePeriodCount: plan.outsidePeriodCount,
-    alreadyImportedCount: plan.alreadyImportedCount,
+    alreadyImportedCount: plan.alreadyImported.length,
     possibleDuplicates: plan.possibleDuplicates,
   };
 }

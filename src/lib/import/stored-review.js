@@ -1,17 +1,39 @@
 import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answer';
+import { isClaimablePurchase, isReportedSale } from './categorise';
 import { indexRules } from './import-rules';
 import { listPayeeGroups } from './payee-groups';
 import { getPayeeKey } from './payees';
 
-/** A line that needs review but has no import key uses its id, so that it can still be answered. */
+function isReasonAnswerable(reason, line) {
+  if (reason === 'receiptGst') {
+    return isClaimablePurchase(line);
+  }
+  return reason !== 'fees' || isReportedSale(line);
+}
+
+/**
+ * Returns `line`, or a copy that every answer can handle: its id and description supply missing
+ * keys, and a review reason that its other fields contradict becomes `category`.
+ */
+function toAnswerableLine(line) {
+  const { id, description, importKey, payeeKey, reviewReasons } = line;
+  if (importKey && payeeKey && reviewReasons.every(reason => isReasonAnswerable(reason, line))) {
+    return line;
+  }
+  return {
+    ...line,
+    importKey: importKey || id,
+    payeeKey: payeeKey || getPayeeKey(description),
+    reviewReasons: reviewReasons.map(reason =>
+      isReasonAnswerable(reason, line) ? reason : 'category',
+    ),
+  };
+}
+
 function listImportedLines(transactions) {
   return transactions
     .filter(({ importKey, needsReview }) => importKey || needsReview)
-    .map(line =>
-      line.importKey
-        ? line
-        : { ...line, importKey: line.id, payeeKey: line.payeeKey ?? getPayeeKey(line.description) },
-    );
+    .map(toAnswerableLine);
 }
 
 function filterReviewLines(lines, retainedIds) {

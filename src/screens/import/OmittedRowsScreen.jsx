@@ -1,5 +1,4 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import FileCheck from 'lucide-react-native/icons/file-check';
 import { useCallback, useMemo } from 'react';
 import { DuplicateRow } from '../../components/import/DuplicateRow';
 import { CardList } from '../../components/ui/CardList';
@@ -9,28 +8,30 @@ import { Tile } from '../../components/ui/Tile';
 import { isRowIncluded } from '../../lib/import/import-plan';
 import { formatPeriodName } from '../../lib/period-dates';
 import { formatCount } from '../../lib/text';
+import { getTransactionTitle } from '../../lib/transactions/transaction-text';
 
 const MAX_EXCERPT_LENGTH = 200;
 
+function createDuplicateItem(transaction, hint) {
+  return { id: transaction.importKey, transaction, hint };
+}
+
 function listSections(plan, skippedRows) {
-  const duplicates = plan.possibleDuplicates.map(pair => ({
-    id: pair.transaction.importKey,
-    ...pair,
-  }));
-  const counts = [
-    plan.outsidePeriodCount > 0 && {
-      id: 'outsidePeriod',
-      icon: CalendarX,
-      title: `${formatCount(plan.outsidePeriodCount, 'row')} outside ${formatPeriodName(plan.period)}`,
-      subtitle: 'Import this file into that period too.',
-    },
-    plan.alreadyImportedCount > 0 && {
-      id: 'alreadyImported',
-      icon: FileCheck,
-      title: `${formatCount(plan.alreadyImportedCount, 'row')} already imported`,
-      subtitle: 'A row is never added twice, even after you edit it.',
-    },
-  ].filter(Boolean);
+  const duplicates = plan.possibleDuplicates.map(({ transaction, existingLine }) =>
+    createDuplicateItem(
+      transaction,
+      `Same date and amount as “${getTransactionTitle(existingLine)}”`,
+    ),
+  );
+  const imported = plan.alreadyImported.map(transaction =>
+    createDuplicateItem(transaction, 'Only if it’s from another account'),
+  );
+  const outsidePeriod = {
+    id: 'outsidePeriod',
+    icon: CalendarX,
+    title: `${formatCount(plan.outsidePeriodCount, 'row')} outside ${formatPeriodName(plan.period)}`,
+    subtitle: 'Import this file into each period it covers.',
+  };
   const skipped = skippedRows.map(({ lineNumber, reason, text }) => ({
     id: `line/${lineNumber}`,
     title: `Line ${lineNumber}: ${reason}`,
@@ -38,8 +39,13 @@ function listSections(plan, skippedRows) {
   }));
   return [
     { key: 'duplicates', title: 'Possible duplicates', items: duplicates, rowType: 'duplicate' },
-    { key: 'counts', title: 'Not needed here', items: counts },
+    {
+      key: 'outside',
+      title: 'Other periods',
+      items: plan.outsidePeriodCount ? [outsidePeriod] : [],
+    },
     { key: 'skipped', title: 'Skipped', items: skipped },
+    { key: 'imported', title: 'Already imported', items: imported, rowType: 'duplicate' },
   ];
 }
 

@@ -6,15 +6,17 @@ import {
 } from '../../../src/lib/import/import-plan';
 import { parseStatement } from '../../../src/lib/import/parse-statement';
 import { describeGroup } from '../../../src/lib/import/payee-groups';
-import { buildPurchase, buildSale } from '../../builders';
+import { buildPeriod, buildPurchase, buildSale } from '../../builders';
 import {
+  answerLargestGroup,
+  buildCategoryAnswer,
   buildPlan,
   buildRow,
   buildStoredLines,
   calculateLabels,
   getLargestGroup,
 } from './import-builders';
-import { readSample, SAMPLE_FILE_NAMES } from './statement-samples';
+import { readSample } from './statement-samples';
 
 const COFFEE_ROW = buildRow('GALAHGRIND ESPRESSO', -5_50);
 
@@ -65,6 +67,15 @@ describe('groups', () => {
       lastDate: '2026-12-31',
     });
   });
+
+  test('the summary counts a fee line that alone awaits its invoice date', () => {
+    const period = buildPeriod({ gstBasis: 'accrual' });
+    const plan = buildPlan([buildRow('J SMITH', 500_00, { feeCents: 5_00 })], { period });
+
+    const answeredPlan = answerLargestGroup(plan, buildCategoryAnswer('loanProceeds'));
+
+    expect(summariseImportPlan(answeredPlan).invoiceDateCount).toBe(1);
+  });
 });
 
 describe('defaults', () => {
@@ -103,32 +114,6 @@ describe('defaults', () => {
     const [line] = buildStoredLines(buildPlan([buildRow('Galah '.repeat(50), -5_50)]));
 
     expect(line.description).toHaveLength(120);
-  });
-});
-
-describe('rows already imported', () => {
-  test.each(SAMPLE_FILE_NAMES)('importing %s again adds nothing', fileName => {
-    const { rows } = parseStatement(readSample(fileName));
-    const existingTransactions = buildStoredLines(buildPlan(rows));
-
-    expect(buildStoredLines(buildPlan(rows, { existingTransactions }))).toEqual([]);
-  });
-
-  test('an overlapping file adds only its further identical rows', () => {
-    const existingTransactions = buildStoredLines(buildPlan([COFFEE_ROW, COFFEE_ROW]));
-
-    const plan = buildPlan([COFFEE_ROW, COFFEE_ROW, COFFEE_ROW], { existingTransactions });
-
-    expect(summariseImportPlan(plan)).toMatchObject({ rowCount: 1, alreadyImportedCount: 2 });
-  });
-
-  test('an edited line is still recognised', () => {
-    const [line] = buildStoredLines(buildPlan([COFFEE_ROW]));
-    const editedLine = { ...line, amount: 4_00, date: '2026-11-01', description: 'Coffee' };
-
-    const plan = buildPlan([COFFEE_ROW], { existingTransactions: [editedLine] });
-
-    expect(summariseImportPlan(plan)).toMatchObject({ rowCount: 0, alreadyImportedCount: 1 });
   });
 });
 

@@ -1,4 +1,4 @@
-import { formatPayeeName, getPayeeKey } from '../../../src/lib/import/payees';
+import { formatPayeeName, getPayeeKey, isAnonymousPayee } from '../../../src/lib/import/payees';
 
 test.each([
   ['NUMBATWAY FUEL STOP 0417 AUS Card xx0001 Value Date: 07/11/2026', 'numbatway fuel stop'],
@@ -25,6 +25,16 @@ test.each([
   ['TRANSFER FROM XX0002 REF 5531', 'transfer from xx0002'],
   ['Transfer from xx0002 CommBank app', 'transfer from xx0002'],
   ['Transfer to xx0002 NetBank float', 'transfer to xx0002'],
+  ['PAYMENT RECEIVED - THANK YOU', 'payment received thank you'],
+  ['Transfer to other Bank NetBank Workshop rent', 'workshop rent'],
+  ['Transfer to CBA A/c NetBank Quollbrook inv 5', 'quollbrook'],
+  ['Card transaction of 12.00 AUD issued by Boltwattle', 'boltwattle'],
+  ['Sent money to Quollbrook Builders', 'quollbrook builders'],
+  ['PAYMENT BY AUTHORITY TO Lyrelink 123', 'lyrelink'],
+  ['Fast Transfer From J SMITH to PayID Phone deck', 'j smith'],
+  ['WOOLWORTHS/12 KING ST', 'woolworths'],
+  ['A1 PLUMBING', 'a1 plumbing'],
+  ['SERVICE NSW 4021 SYDNEY', 'service nsw'],
   ['', 'no description'],
 ])('the payee of "%s" is "%s"', (description, expectedKey) => {
   expect(getPayeeKey(description)).toBe(expectedKey);
@@ -38,3 +48,10 @@ test.each([
 ])('the payee %s is displayed as %s', (payeeKey, expectedName) => {
   expect(formatPayeeName(payeeKey)).toBe(expectedName);
 });
+
+test.each(['CHEQUE 000123', 'Cash deposit', 'Transfer to other Bank NetBank'])(
+  '"%s" names nobody',
+  description => {
+    expect(isAnonymousPayee(getPayeeKey(description))).toBe(true);
+  },
+);

@@ -69,3 +69,21 @@ test('wording does not reverse debit and credit columns that the balance verifie
   expect(listReasonCodes(statement)).toEqual([]);
   expect(listAmounts(statement)).toEqual([-100_00, -55_00]);
 });
+
+describe('unsigned amounts beside a Type column', () => {
+  const header = 'Date,Description,Amount,Type';
+
+  test('are proposed as card charges when every row is a Sale', () => {
+    const statement = parseLines(header, ...CHARGE_LINES.map(line => `${line},Sale`));
+
+    expect(listReasonCodes(statement)).toEqual(['direction']);
+    expect(listAmounts(statement)).toEqual([-55_00, -220_00]);
+  });
+
+  test('are money in for a Sale when other rows are an Expense', () => {
+    const statement = parseLines(header, `${CHARGE_LINES[0]},Sale`, `${CHARGE_LINES[1]},Expense`);
+
+    expect(listReasonCodes(statement)).toEqual([]);
+    expect(listAmounts(statement)).toEqual([55_00, -220_00]);
+  });
+});

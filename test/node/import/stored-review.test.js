@@ -1,6 +1,6 @@
 import rateTable from '../../../src/data/rate-table.json';
 import { answerStoredLines, listReviewGroups } from '../../../src/lib/import/stored-review';
-import { buildPeriod, buildSale } from '../../builders';
+import { buildPeriod, buildPurchase, buildSale } from '../../builders';
 import { buildCategoryAnswer, buildPlan, buildRow, buildStoredLines } from './import-builders';
 
 function buildReview(rows) {
@@ -89,5 +89,22 @@ test('a line without an import key can be answered', () => {
 
   expect(answerLargestReviewGroup(review, { type: 'invoiceDate' }).inputs).toMatchObject([
     { id: line.id, reviewReasons: [] },
+  ]);
+});
+
+test.each([
+  ['an import key and no payee key', { importKey: 'key', reviewReasons: ['category'] }],
+  ['a question about fees', { categoryId: 'fuel', reviewReasons: ['fees'] }],
+  ['no category for its receipt', { reviewReasons: ['receiptGst'] }],
+  ['a category that is in question', { categoryId: 'fuel', reviewReasons: ['category'] }],
+])('a category completes a purchase that has %s', (_, fields) => {
+  const review = {
+    ...buildReview([]),
+    transactions: [buildPurchase({ invoiceGstCents: 0, ...fields })],
+  };
+
+  expect(listReviewGroups(review)).toMatchObject([{ status: 'needsCategory' }]);
+  expect(answerLargestReviewGroup(review, buildCategoryAnswer('fuel')).inputs).toMatchObject([
+    { invoiceGstCents: null, reviewReasons: [] },
   ]);
 });

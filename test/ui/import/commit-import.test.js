@@ -6,6 +6,7 @@ import {
   chooseStatement,
   commitImport,
   HARDWARE_ROW,
+  INSURANCE_ROW,
   renderImport,
 } from './import-setup';
 
@@ -19,6 +20,19 @@ test('offers nothing to import from a file that is already imported', async () =
 
   expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();
   expect(await app.readStoredTransactions()).toHaveLength(1);
+});
+
+test('imports an identical row of a second account when the user includes it', async () => {
+  const app = await renderImport(STATEMENT);
+  await commitImport();
+  await chooseStatement(app, { text: buildCsv(HARDWARE_ROW, INSURANCE_ROW) });
+
+  await pressButton('1 already imported');
+  await toggleSwitch('Import anyway');
+  await pressButton('Back');
+  await commitImport();
+
+  expect(await app.readStoredTransactions()).toHaveLength(3);
 });
 
 test('recognises a row whose line was moved to the previous period', async () => {

@@ -119,6 +119,14 @@ function assessMixedSigns(preambleText, { negativeCount, positiveCount }, { rows
   };
 }
 
+/** A card calls a purchase a "Sale", so the word means money in only beside one for money out. */
+function hasOnlySaleIndicators({ filledCells }) {
+  return (
+    filledCells.some(cell => /^sales?$/i.test(cell)) &&
+    !filledCells.some(cell => parseIndicatorCell(cell) < 0)
+  );
+}
+
 function assessSingleColumn({ profiles, preambleText }, columns, evidence) {
   const { wordingScore, balanceStatus } = evidence;
   const { negativeCount, positiveCount, filledCells } = profiles[columns.amount];
@@ -127,6 +135,10 @@ function assessSingleColumn({ profiles, preambleText }, columns, evidence) {
     filledCells.some(cell => hasCreditMark(cell) || /DR/i.test(cell));
   if (columns.fee !== undefined) {
     return { isReversed: false, ambiguity: null };
+  }
+  if (columns.indicator !== undefined && hasOnlySaleIndicators(profiles[columns.indicator])) {
+    const isReversed = wordingScore <= 0 && !hasSaleWording(evidence.rows);
+    return { isReversed, ambiguity: 'direction' };
   }
   if (isExplicit) {
     const isContradicted =
