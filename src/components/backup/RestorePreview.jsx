@@ -22,6 +22,15 @@ const NO_LOSS_BANNER = {
   message: 'No entries on this phone will be lost.',
 };
 
+function describeBackup({ isIncomplete, isPartial, businesses }) {
+  if (isIncomplete) {
+    return 'It leaves out a period that couldn’t be read at the time.';
+  }
+  return isPartial
+    ? 'One of several files. Restore the others too.'
+    : formatBusinessCount(businesses.length);
+}
+
 function describeBusiness(business) {
   const { name, replaces } = business;
   if (!replaces) {
@@ -71,19 +80,11 @@ function renderRow(item, { rowType }) {
 
 /** `preview` comes from `previewRestore`, and `losses` from `listRestoreLosses`. */
 export function RestorePreview({ preview, losses }) {
-  const { createdAt, businesses, keptBusinessCount, isPartial } = preview;
+  const { createdAt, businesses, keptBusinessCount, backup } = preview;
   const sections = useMemo(() => listSections(businesses, losses), [businesses, losses]);
   const header = (
     <>
-      <BackupDateCard
-        title="Backup made"
-        createdAt={createdAt}
-        caption={
-          isPartial
-            ? 'One of several files. Restore the others too.'
-            : formatBusinessCount(businesses.length)
-        }
-      />
+      <BackupDateCard title="Backup made" createdAt={createdAt} caption={describeBackup(backup)} />
       <Banner {...(losses.length > 0 ? LOSS_BANNER : NO_LOSS_BANNER)} />
     </>
   );

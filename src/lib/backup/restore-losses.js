@@ -1,6 +1,6 @@
 import { LINE_TYPES } from '../schemas/line-fields';
-import { areRangesOverlapping } from '../period-dates';
 import { countPeriodLines, formatLineCount } from './record-counts';
+import { findFileRecords, listReplacedPeriods } from './replaced-periods';
 
 /** Fields of a period that the user does not enter, or that `status` already accounts for. */
 const IGNORED_PERIOD_FIELDS = [
@@ -12,17 +12,6 @@ const IGNORED_PERIOD_FIELDS = [
   'dismissedFindingIds',
   'copiedLabels',
 ];
-
-/** A period that was deleted and created again has a new id, so dates also identify it. */
-function findFileRecords(period, { periodRecords }) {
-  const candidates = periodRecords.filter(
-    records => records.period.businessId === period.businessId,
-  );
-  return (
-    candidates.find(records => records.period.id === period.id) ??
-    candidates.find(records => areRangesOverlapping(records.period, period))
-  );
-}
 
 function compareLines(storedLines, fileLines) {
   const counts = { deletedCount: 0, overwrittenCount: 0 };
@@ -69,14 +58,13 @@ function describeDeletion(period) {
  * `readLines(periodId)` resolves to a stored period's lines.
  */
 export async function listRestoreLosses(backup, storedPeriods, readLines) {
-  const businessIds = new Set(backup.businesses.map(business => business.id));
   const losses = [];
-  for (const period of storedPeriods.filter(({ businessId }) => businessIds.has(businessId))) {
+  for (const period of listReplacedPeriods(backup, storedPeriods)) {
     const fileRecords = findFileRecords(period, backup);
     if (fileRecords) {
       const storedLines = await readLines(period.id);
       losses.push({ period, description: describeReplacement(period, storedLines, fileRecords) });
-    } else if (!backup.isPartial) {
+    } else {
       losses.push({ period, description: describeDeletion(period) });
     }
   }

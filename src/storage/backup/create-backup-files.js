@@ -86,16 +86,24 @@ function splitByPeriod(backup, maxBytes) {
   );
 }
 
-function createFile(title, backup, index, backups) {
+function createFile(backup, index, backups) {
+  const { isIncomplete } = backup;
+  const title = isIncomplete ? 'Tallyroo backup incomplete' : 'Tallyroo backup';
   const businessName = backup.settings ? null : backup.businesses[0].name;
   const fileNumber = backups.length > 1 ? `${index + 1} of ${backups.length}` : '';
   const nameParts = [title, businessName ?? '', toIsoDate(backup.createdAt), fileNumber];
-  return { fileName: buildFileName(nameParts, 'json'), text: formatBackup(backup), businessName };
+  return {
+    fileName: buildFileName(nameParts, 'json'),
+    text: formatBackup(backup),
+    businessName,
+    isIncomplete,
+  };
 }
 
 /**
- * Returns `[{ fileName, text, businessName }]` for everything, or for `businessId` alone. Above
- * `maxBytes` there is one file per business, and several for a business that is itself larger.
+ * Returns `[{ fileName, text, businessName, isIncomplete }]` for everything, or for `businessId`
+ * alone. Above `maxBytes` there is one file per business, and several for a business that is itself
+ * larger. `isIncomplete` is true on every file when an unreadable period was left out.
  */
 export async function createBackupFiles(context, { businessId, maxBytes = MAX_BACKUP_BYTES } = {}) {
   const { store, migrations, getNow } = context;
@@ -110,6 +118,7 @@ export async function createBackupFiles(context, { businessId, maxBytes = MAX_BA
     formatVersion: getFormatVersion(migrations),
     createdAt: getNow(),
     isPartial: isIncomplete,
+    isIncomplete,
     settings: state.settings,
     businesses,
     importRules: ruleLists.flat(),
@@ -120,6 +129,5 @@ export async function createBackupFiles(context, { businessId, maxBytes = MAX_BA
     businessId || measureBackup(backup) > maxBytes
       ? businesses.flatMap(business => splitByPeriod(selectBusiness(backup, business), maxBytes))
       : [backup];
-  const title = isIncomplete ? 'Tallyroo backup incomplete' : 'Tallyroo backup';
-  return backups.map((part, index) => createFile(title, part, index, backups));
+  return backups.map(createFile);
 }

@@ -26,6 +26,7 @@ const headerSchema = z.object({
   formatVersion: z.number().int().min(1),
   createdAt: timestampSchema,
   isPartial: z.boolean(),
+  isIncomplete: z.boolean().default(false),
 });
 
 function createNotBackupError() {

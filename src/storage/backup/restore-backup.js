@@ -1,14 +1,16 @@
 import { AppError } from '../../lib/app-error';
 import { sumBy } from '../../lib/arrays';
+import { countRecords } from '../../lib/backup/record-counts';
+import { listReplacedPeriods } from '../../lib/backup/replaced-periods';
 import { LINE_TYPES } from '../../lib/schemas/line-fields';
 import { getImportRuleCollection, getLineCollection } from '../collections';
-import { findOverlappingPeriod } from '../invariants';
 import { addLineTotals, createSettingsChange, listPeriodDeletionChanges } from '../record-changes';
 import { fillMissingFuelRates } from '../repositories/missing-fuel-rates';
 import { parseBackup } from './parse-backup';
 import { reconcileDerivedFields } from './reconcile-derived-fields';
 
-function assertNoIdCollision(backupPeriods, storedPeriods) {
+function assertNoIdCollision(backup, storedPeriods) {
+  const backupPeriods = backup.periodRecords.map(({ period }) => period);
   const businessIdsByPeriodId = new Map(
     storedPeriods.map(({ id, businessId }) => [id, businessId]),
   );
@@ -24,24 +26,6 @@ function assertNoIdCollision(backupPeriods, storedPeriods) {
   }
 }
 
-/**
- * Returns the stored periods that restoring `backup` deletes: all of those of its businesses, or,
- * when the file is one part of a business, only those with the same id or dates as one of its own.
- */
-function listReplacedPeriods(backup, storedPeriods) {
-  const backupPeriods = backup.periodRecords.map(({ period }) => period);
-  assertNoIdCollision(backupPeriods, storedPeriods);
-  if (backup.isPartial) {
-    return storedPeriods.filter(
-      period =>
-        backupPeriods.some(({ id }) => id === period.id) ||
-        findOverlappingPeriod(period, backupPeriods),
-    );
-  }
-  const businessIds = new Set(backup.businesses.map(business => business.id));
-  return storedPeriods.filter(period => businessIds.has(period.businessId));
-}
-
 function describeBusiness(business, backup, storedBusinesses, replacedPeriods) {
   const storedBusiness = storedBusinesses.find(({ id }) => id === business.id);
   const storedPeriods = replacedPeriods.filter(period => period.businessId === business.id);
@@ -49,32 +33,25 @@ function describeBusiness(business, backup, storedBusinesses, replacedPeriods) {
     ({ period }) => period.businessId === business.id,
   );
   const countFileLines = lines => sumBy(LINE_TYPES, lineType => lines[lineType].length);
-  const countStoredLines = ({ lineTotals }) =>
-    sumBy(LINE_TYPES, lineType => lineTotals.lineCounts[lineType]);
 
   return {
     id: business.id,
     name: business.name,
     periodCount: fileRecords.length,
     lineCount: sumBy(fileRecords, countFileLines),
-    replaces: storedBusiness
-      ? {
-          name: storedBusiness.name,
-          periodCount: storedPeriods.length,
-          lineCount: sumBy(storedPeriods, countStoredLines),
-        }
-      : null,
+    replaces: storedBusiness ? { name: storedBusiness.name, ...countRecords(storedPeriods) } : null,
   };
 }
 
 /**
- * Validates `text` and returns `{ createdAt, isPartial, businesses, keptBusinessCount, backup }`.
+ * Validates `text` and returns `{ createdAt, businesses, keptBusinessCount, backup }`.
  * A business is `{ id, name, periodCount, lineCount, replaces }`, where `replaces` has the name
  * and counts of what the phone would lose, or is null for a business that the phone lacks.
  */
 export function previewRestore({ store, migrations }, text) {
   const backup = parseBackup(text, migrations);
   const state = store.getState();
+  assertNoIdCollision(backup, state.periods);
   const replacedPeriods = listReplacedPeriods(backup, state.periods);
   const businesses = backup.businesses.map(business =>
     describeBusiness(business, backup, state.businesses, replacedPeriods),
@@ -82,26 +59,26 @@ export function previewRestore({ store, migrations }, text) {
   const replacedCount = businesses.filter(business => business.replaces).length;
   return {
     createdAt: backup.createdAt,
-    isPartial: backup.isPartial,
     businesses,
     keptBusinessCount: state.businesses.length - replacedCount,
     backup,
   };
 }
 
-function mergeSettings(storedSettings, { settings, createdAt }) {
+function mergeSettings(storedSettings, { settings, createdAt, isIncomplete }) {
   if (settings === null) {
     return storedSettings;
   }
   return {
     disclaimerAccepted: storedSettings.disclaimerAccepted || settings.disclaimerAccepted,
     roundSummary: settings.roundSummary,
-    lastBackupAt: storedSettings.lastBackupAt ?? createdAt,
+    lastBackupAt: storedSettings.lastBackupAt ?? (isIncomplete ? null : createdAt),
   };
 }
 
 export async function restoreBackup(context, { backup }) {
   const { settings, periods } = context.store.getState();
+  assertNoIdCollision(backup, periods);
   const periodRecords = backup.periodRecords.map(fileRecords =>
     reconcileDerivedFields(fileRecords, context.rateTable),
   );

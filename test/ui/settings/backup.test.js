@@ -84,6 +84,32 @@ test('shares nothing when a period cannot be read', async () => {
   expect(services.share).not.toHaveBeenCalled();
 });
 
+describe('a backup that leaves out an unreadable period', () => {
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderBackup());
+    const keys = await services.keyValueStore.getAllKeys();
+    services.keyValueStore.failKeyReads(keys.find(key => key.includes('transactions')));
+    await pressButton('Back up everything');
+    await screen.findByText(/no backup was made/);
+    await shareBackup('Back up everything');
+  });
+
+  test('is not the last full backup', () => {
+    expect(screen.getByText('None yet')).toBeOnTheScreen();
+  });
+
+  test('says so in the preview of a restore', async () => {
+    services.setNextPickedFile({ text: services.share.mock.lastCall[0] });
+
+    await pressButton('Restore a backup');
+    await pressButton('Choose file');
+
+    expect(await screen.findByText(/^It leaves out a period/)).toBeOnTheScreen();
+  });
+});
+
 describe('a backup over the size limit', () => {
   const periods = [{ transactions: Array.from({ length: 20 }, () => buildSale()) }];
 
