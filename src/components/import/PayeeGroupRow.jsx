@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRateTable } from '../../contexts/ServicesContext';
-import { describeGroup } from '../../lib/import/payee-groups';
+import { describeGroup, describeGroupGst } from '../../lib/import/group-text';
 import { findGroupQuestion } from '../../lib/import/review-sections';
 import { formatSignedCents } from '../../lib/money';
 import { Badge } from '../ui/Badge';
@@ -11,15 +11,18 @@ const BADGE_LABEL_BY_REASON = { receiptGst: 'Needs GST', fees: 'Needs fees' };
 
 export function PayeeGroupRow({ group }) {
   const navigation = useNavigation();
-  const { caption, gstText } = describeGroup(group, useRateTable());
+  const subtitle = describeGroup(group);
+  const gstText = describeGroupGst(group, useRateTable());
   const badgeLabel = BADGE_LABEL_BY_REASON[findGroupQuestion(group)?.reason];
   const value = formatSignedCents(group.totalCents);
   return (
     <ListRow
-      aria-label={[group.payeeName, value, caption, badgeLabel, gstText].filter(Boolean).join(', ')}
+      aria-label={[group.payeeName, value, subtitle, badgeLabel, gstText]
+        .filter(Boolean)
+        .join(', ')}
       leading={<PayeeGroupTile group={group} />}
       title={group.payeeName}
-      subtitle={caption}
+      subtitle={subtitle}
       value={value}
       valueColor={group.direction === 'in' ? 'positive' : 'text'}
       valueBadge={badgeLabel && <Badge label={badgeLabel} tone="warning" />}

@@ -1,16 +1,16 @@
 import { useRateTable } from '../../contexts/ServicesContext';
-import { describeGroup } from '../../lib/import/payee-groups';
+import { describeGroupGst, describeGroupSource } from '../../lib/import/group-text';
 import { formatCents } from '../../lib/money';
 import { AppText } from '../ui/AppText';
 import { HeroCard, HeroFigure } from '../ui/HeroCard';
 
 export function PayeeTotalsCard({ group }) {
-  const { caption, gstText } = describeGroup(group, useRateTable());
+  const gstText = describeGroupGst(group, useRateTable());
   return (
     <HeroCard title={group.direction === 'in' ? 'Money in' : 'Money out'} tag={gstText}>
       <HeroFigure value={formatCents(Math.abs(group.totalCents))} />
       <AppText variant="caption" color="onGradient">
-        {caption}
+        {describeGroupSource(group)}
       </AppText>
     </HeroCard>
   );

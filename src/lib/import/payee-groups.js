@@ -1,14 +1,9 @@
 import { groupBy, sumBy } from '../arrays';
-import { findCategory } from '../categories';
-import { formatCents } from '../money';
 import { REVIEW_REASONS } from '../schemas/line-fields';
-import { calculateLineGst } from '../tax/gst';
-import { formatCount } from '../text';
 import { getDirection } from './categorise';
 import { findSharedValue, getGroupKey, getTransactionGroupKey } from './import-rules';
 import { formatPayeeName } from './payees';
 
-const SOURCE_LABELS = { rule: 'Your rule', suggestion: 'Suggested' };
 const REASON_LABELS = {
   category: 'Needs a category',
   receiptGst: 'Needs the GST on the receipt',
@@ -78,49 +73,4 @@ export function narrowGroup(group, importKey) {
   }
   const omittedKeys = new Set(group.includedTransactions.includes(transaction) ? [] : [importKey]);
   return createGroup(group.key, [transaction], { rulesByGroupKey: new Map(), omittedKeys });
-}
-
-function describeCategory({ categoryId, status }) {
-  if (categoryId === null) {
-    return status === 'needsCategory' ? null : 'Several categories';
-  }
-  return findCategory(categoryId)?.shortName;
-}
-
-/** A suggestion assumes 100%, and says so where the category often has private use. */
-function describeBusinessUse({ businessUsePercent, categoryId, source }) {
-  const isAssumed = source === 'suggestion' && findCategory(categoryId).asksBusinessUse;
-  const isShown = businessUsePercent !== null && (businessUsePercent < 100 || isAssumed);
-  return isShown ? `${businessUsePercent}% business` : null;
-}
-
-function describeGst({ includedTransactions, questions }, rateTable) {
-  if (questions.some(({ reason }) => reason !== 'invoiceDate')) {
-    return null;
-  }
-  if (includedTransactions.every(({ gstStatus }) => gstStatus === 'excluded')) {
-    return 'Not on BAS';
-  }
-  const gstCents = sumBy(includedTransactions, line => calculateLineGst(line, rateTable));
-  return gstCents === 0 ? 'No GST' : `GST ${formatCents(gstCents)}`;
-}
-
-/**
- * Returns a group's `caption`, such as `19 payments · Fuel · Your rule`, and its `gstText`, which
- * is null until the GST is known.
- */
-export function describeGroup(group, rateTable) {
-  const { direction, includedTransactions } = group;
-  if (group.status === 'omitted') {
-    return { caption: `${formatCount(group.transactions.length, 'row')} left out`, gstText: null };
-  }
-  const isRefund = includedTransactions.every(({ refundType }) => refundType !== null);
-  const noun = direction === 'in' ? 'deposit' : 'payment';
-  const parts = [
-    formatCount(includedTransactions.length, isRefund ? 'refund' : noun),
-    describeCategory(group),
-    describeBusinessUse(group),
-    SOURCE_LABELS[group.source],
-  ];
-  return { caption: parts.filter(Boolean).join(' · '), gstText: describeGst(group, rateTable) };
 }

@@ -33,7 +33,7 @@ export function ImportPlanScreen({ file, summary, isSaving, onChooseFile, onComm
         <EmptyState
           icon={FileCheck}
           title="Nothing new to import"
-          message={`This file has no rows to add to ${formatPeriodName(period)}.`}
+          message={`This file has no ${formatPeriodName(period)} rows to add.`}
         />
       )}
       <OmittedRowsBanner summary={summary} skippedRows={skippedRows} />

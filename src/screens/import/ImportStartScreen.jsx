@@ -21,7 +21,7 @@ function StartContent({ period, file: { progress, refusal } }) {
       <EmptyState
         icon={FileSearch}
         title="Reading your statement"
-        message="Nothing is added until you’ve reviewed it."
+        message="Nothing is added until you review it."
       >
         <ProgressCard title={progress.label} fraction={progress.fraction} />
       </EmptyState>
