@@ -1,3 +1,4 @@
+import { fillField, pickDate } from '../support/fields';
 import { clickButton, openBusiness, openWorkspace } from '../support/navigation';
 
 async function openBusinessForm(page) {
@@ -13,7 +14,7 @@ async function openWorkspaceMenu(page) {
 async function fillManualEntry(page) {
   await openWorkspaceMenu(page);
   await clickButton(page, 'Correct an earlier BAS');
-  await page.getByRole('textbox', { name: 'Amount' }).fill('182.50');
+  await fillField(page, 'Amount', '182.50');
 }
 
 export const screens = [
@@ -23,7 +24,7 @@ export const screens = [
     demo: 'empty',
     showScreen: async page => {
       await clickButton(page, 'Add business');
-      await page.getByRole('textbox', { name: 'ABN' }).fill('12345678901');
+      await fillField(page, 'ABN', '12345678901');
       await clickButton(page, 'Save');
     },
   },
@@ -42,9 +43,7 @@ export const screens = [
     demo: 'standard',
     showScreen: async page => {
       await fillManualEntry(page);
-      await clickButton(page, /^Date,/);
-      await page.getByLabel('Date picker').fill('2027-01-04');
-      await clickButton(page, 'Done');
+      await pickDate(page, 'Date', '2027-01-04');
       await clickButton(page, 'Save');
     },
   },
@@ -55,7 +54,7 @@ export const screens = [
       await fillManualEntry(page);
       await clickButton(page, 'Save, add another');
       await page.getByText('Added to Oct–Dec 2026').waitFor();
-      await page.getByRole('textbox', { name: 'Amount' }).fill('40');
+      await fillField(page, 'Amount', '40');
       await clickButton(page, 'Save');
       await clickButton(page, /182\.50/);
       await clickButton(page, 'Delete manual entry');

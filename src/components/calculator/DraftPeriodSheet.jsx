@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBusinesses, usePeriods } from '../../contexts/RecordsContext';
-import { listDraftPeriods, searchDraftPeriods } from '../../lib/draft-periods';
+import { listDraftPeriods, searchDraftPeriods } from '../../lib/calculator/draft-periods';
 import { getInitials } from '../../lib/text';
 import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useRateTable } from '../../contexts/ServicesContext';
-import { previewFuelEntry } from '../../lib/fuel-preview';
-import { formatFuelRate, formatLitres } from '../fuel/fuel-options';
+import { previewFuelEntry } from '../../lib/fuel/fuel-preview';
+import { formatFuelRate, formatLitres } from '../../lib/fuel/fuel-text';
 import { FuelFields } from '../fuel/FuelFields';
 import { formatResult, ResultCard } from './ResultCard';
 import { TableEndBanner } from './TableEndBanner';

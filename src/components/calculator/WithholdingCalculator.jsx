@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useRateTable } from '../../contexts/ServicesContext';
-import { previewPay } from '../../lib/pay-preview';
+import { previewPay } from '../../lib/wages/pay-preview';
 import { DateField } from '../forms/DateField';
 import { GrossPayCard } from '../wages/GrossPayCard';
 import { WithholdingOptions } from '../wages/WithholdingOptions';

@@ -1,16 +1,25 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { FUEL_TYPE_NAMES, FUEL_USES } from '../../lib/fuel/fuel-text';
 import { spacing } from '../../theme/tokens';
+import { toOptions } from '../forms/choice-options';
 import { DateField } from '../forms/DateField';
 import { SegmentedFigureField } from '../forms/SegmentedFigureField';
 import { SelectField } from '../forms/SelectField';
 import { DecimalField } from '../forms/TextField';
 import { RowCard } from '../ui/Card';
 import { Hint } from '../ui/Hint';
-import { findFuelUseOption, FUEL_TYPE_OPTIONS, FUEL_USE_OPTIONS } from './fuel-options';
 
-const FUEL_TYPE_CHOICE = { name: 'fuelType', label: 'Fuel type', options: FUEL_TYPE_OPTIONS };
+const FUEL_TYPE_CHOICE = {
+  name: 'fuelType',
+  label: 'Fuel type',
+  options: toOptions(FUEL_TYPE_NAMES),
+};
+const FUEL_USE_OPTIONS = Object.entries(FUEL_USES).map(([value, { name }]) => ({
+  value,
+  label: name,
+}));
 
 /** The fields of a fuel entry. The rate is asked for only while `isTableMissing`. */
 export function FuelFields({ period, isTableMissing, autoFocus }) {
@@ -30,7 +39,7 @@ export function FuelFields({ period, isTableMissing, autoFocus }) {
         <SelectField
           name="category"
           label="Fuel use"
-          hint={findFuelUseOption(category)?.hint}
+          hint={FUEL_USES[category]?.hint}
           options={FUEL_USE_OPTIONS}
         />
         <Hint icon={TriangleAlert} color="warning">

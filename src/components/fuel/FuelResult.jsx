@@ -1,6 +1,6 @@
+import { formatFuelRate, formatLitres } from '../../lib/fuel/fuel-text';
 import { formatCents } from '../../lib/money';
 import { ResultLine } from '../lines/ResultLine';
-import { formatFuelRate, formatLitres } from './fuel-options';
 
 function describeCredit({ litres, centsPerLitre, isDateRequired }) {
   if (centsPerLitre === null) {

@@ -1,37 +1,18 @@
 import Fuel from 'lucide-react-native/icons/fuel';
-import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
+import { formatLitres } from '../../lib/fuel/fuel-text';
 import { sumLitres } from '../../lib/tax/fuel';
 import { formatCount } from '../../lib/text';
 import { LineList } from '../lines/LineList';
+import { NoLinesState } from '../lines/NoLinesState';
 import { useLineActions } from '../lines/use-line-actions';
 import { ManualEntryLink } from '../manual-entries/ManualEntryLink';
 import { useManualEntries } from '../manual-entries/use-manual-entries';
 import { LabelTotalsCard } from '../periods/LabelTotalsCard';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { FloatingAddButton } from '../ui/FloatingAddButton';
-import { formatLitres } from './fuel-options';
 import { FuelEntryRow } from './FuelEntryRow';
-
-function NoFuelState({ isDraft, onAdd }) {
-  if (!isDraft) {
-    return (
-      <EmptyState icon={Fuel} title="No fuel entries" message="Reopen this period to add some." />
-    );
-  }
-  return (
-    <EmptyState
-      icon={Fuel}
-      title="No fuel entries yet"
-      message="Registered for fuel tax credits? Add fuel used in machinery, in heavy vehicles or off public roads."
-    >
-      <Button label="Add" icon={Plus} onPress={onAdd} />
-    </EmptyState>
-  );
-}
 
 export function FuelSection({ period, lines }) {
   const { fuelEntries } = lines;
@@ -63,6 +44,15 @@ export function FuelSection({ period, lines }) {
       )}
     </>
   );
+  const emptyState = (
+    <NoLinesState
+      period={period}
+      icon={Fuel}
+      pluralNoun="fuel entries"
+      message="Registered for fuel tax credits? Add fuel used in machinery, in heavy vehicles or off public roads."
+      onAdd={addFuelEntry}
+    />
+  );
   return (
     <>
       <LineList
@@ -72,7 +62,7 @@ export function FuelSection({ period, lines }) {
         RowComponent={FuelEntryRow}
         manualEntries={manualEntries}
         header={header}
-        emptyState={<NoFuelState isDraft={isDraft} onAdd={addFuelEntry} />}
+        emptyState={emptyState}
         footer={<ManualEntryLink period={period} section="fuel" />}
       />
       {isDraft && hasLines && <FloatingAddButton onPress={addFuelEntry} />}

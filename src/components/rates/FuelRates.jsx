@@ -1,13 +1,16 @@
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
 import { formatDate } from '../../lib/dates';
+import { formatFuelRate, FUEL_USES } from '../../lib/fuel/fuel-text';
 import { formatRateDates } from '../../lib/rates/rate-coverage';
 import { listFuelPeriods } from '../../lib/rates/rate-periods';
 import { isRateEffective } from '../../lib/tax/rate-dates';
-import { formatFuelRate } from '../fuel/fuel-options';
 import { HeroCard, HeroStats } from '../ui/HeroCard';
 import { Hint } from '../ui/Hint';
 import { RateGrid } from './RateGrid';
 import { RateSource } from './RateSource';
+
+const HEAVY_VEHICLE_TITLE = FUEL_USES.heavyOnRoad.shortName;
+const OTHER_USES_TITLE = 'Other uses';
 
 export function FuelRates() {
   const today = useToday();
@@ -27,8 +30,8 @@ export function FuelRates() {
         <HeroCard title="Fuel tax credits" tag={`Until ${formatDate(currentPeriod.to)}`}>
           <HeroStats
             stats={[
-              { label: 'Heavy vehicle', value: formatFuelRate(currentPeriod.heavyVehicleRate) },
-              { label: 'Other uses', value: formatFuelRate(currentPeriod.otherUseRate) },
+              { label: HEAVY_VEHICLE_TITLE, value: formatFuelRate(currentPeriod.heavyVehicleRate) },
+              { label: OTHER_USES_TITLE, value: formatFuelRate(currentPeriod.otherUseRate) },
             ]}
           />
         </HeroCard>
@@ -38,7 +41,7 @@ export function FuelRates() {
         uses are machinery and off-road driving.
       </Hint>
       <RateGrid
-        titles={['Date you got the fuel', 'Heavy vehicle', 'Other uses']}
+        titles={['Date you got the fuel', HEAVY_VEHICLE_TITLE, OTHER_USES_TITLE]}
         rows={rows}
         columnWidth={58}
       />

@@ -51,7 +51,7 @@ export function GstSection({ period, lines }) {
   const emptyState = hasTransactions ? (
     <NoMatchingTransactions selection={selection} />
   ) : (
-    <NoTransactions isDraft={isDraft} onAdd={addTransaction} onImport={openImport} />
+    <NoTransactions period={period} onAdd={addTransaction} onImport={openImport} />
   );
   return (
     <>

@@ -1,29 +1,21 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { NoLinesState } from '../lines/NoLinesState';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
-export function NoTransactions({ isDraft, onAdd, onImport }) {
-  if (!isDraft) {
-    return (
-      <EmptyState
-        icon={ReceiptText}
-        title="No sales or purchases"
-        message="Reopen this period to add some."
-      />
-    );
-  }
+export function NoTransactions({ period, onAdd, onImport }) {
   return (
-    <EmptyState
+    <NoLinesState
+      period={period}
       icon={ReceiptText}
-      title="No sales or purchases yet"
+      pluralNoun="sales or purchases"
       message="Add them one at a time, or bring them all in from your bank’s CSV file."
+      onAdd={onAdd}
     >
-      <Button label="Add" icon={Plus} onPress={onAdd} />
       <Button label="Import bank statement" icon={FileUp} tone="primary" onPress={onImport} />
-    </EmptyState>
+    </NoLinesState>
   );
 }
 

@@ -1,8 +1,5 @@
 import { GST_STATUS_NAMES, KIND_NAMES } from '../../lib/transactions/transaction-text';
-
-function toOptions(labelsByValue) {
-  return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
-}
+import { toOptions } from '../forms/choice-options';
 
 export const KIND_OPTIONS = toOptions(KIND_NAMES);
 export const GST_STATUS_OPTIONS = toOptions(GST_STATUS_NAMES);

@@ -1,36 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Users from 'lucide-react-native/icons/users';
 import { hasMonthlyStatements } from '../../lib/tax/summary';
 import { LineList } from '../lines/LineList';
+import { NoLinesState } from '../lines/NoLinesState';
 import { useLineActions } from '../lines/use-line-actions';
 import { ManualEntryLink } from '../manual-entries/ManualEntryLink';
 import { useManualEntries } from '../manual-entries/use-manual-entries';
 import { LabelTotalsCard } from '../periods/LabelTotalsCard';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { FloatingAddButton } from '../ui/FloatingAddButton';
 import { MonthlyStatements } from './MonthlyStatements';
 import { PayRunRow } from './PayRunRow';
-
-function NoWagesState({ isDraft, onAdd }) {
-  if (!isDraft) {
-    return (
-      <EmptyState icon={Users} title="No pay runs" message="Reopen this period to add some." />
-    );
-  }
-  return (
-    <EmptyState
-      icon={Users}
-      title="No pay runs yet"
-      message="Add what you paid staff, and Tallyroo works out the tax. No staff? Skip this."
-    >
-      <Button label="Add" icon={Plus} onPress={onAdd} />
-    </EmptyState>
-  );
-}
 
 export function WagesSection({ period, lines }) {
   const navigation = useNavigation();
@@ -54,6 +35,15 @@ export function WagesSection({ period, lines }) {
       )}
     </>
   );
+  const emptyState = (
+    <NoLinesState
+      period={period}
+      icon={Users}
+      pluralNoun="pay runs"
+      message="Add what you paid staff, and Tallyroo works out the tax. No staff? Skip this."
+      onAdd={addPayRun}
+    />
+  );
   return (
     <>
       <LineList
@@ -63,7 +53,7 @@ export function WagesSection({ period, lines }) {
         RowComponent={PayRunRow}
         manualEntries={manualEntries}
         header={header}
-        emptyState={<NoWagesState isDraft={isDraft} onAdd={addPayRun} />}
+        emptyState={emptyState}
         footer={<ManualEntryLink period={period} section="wages" />}
       />
       {isDraft && hasLines && <FloatingAddButton onPress={addPayRun} />}

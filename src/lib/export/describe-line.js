@@ -1,5 +1,6 @@
 import { formatLabelName } from '../bas-labels';
 import { findCategory } from '../categories';
+import { FUEL_USES } from '../fuel/fuel-text';
 import { formatCents } from '../money';
 import { describeContribution } from '../tax/describe-contribution';
 import { isFuelRateMissing } from '../tax/fuel';
@@ -13,11 +14,6 @@ const PAYEE_TYPE_NAMES = {
   noTfnResident: 'no tax file number',
   noTfnForeignResident: 'foreign resident, no tax file number',
   other: 'another tax table',
-};
-const FUEL_USE_NAMES = {
-  heavyOnRoad: 'Heavy vehicle on public roads',
-  offRoad: 'Machinery and off-road use',
-  lightOffRoad: 'Light vehicle off public roads',
 };
 
 function listTaxableDetails(transaction, rateTable) {
@@ -74,7 +70,7 @@ function describeFuelEntry(fuelEntry, rateTable) {
     group: 'Fuel entries',
     type: 'Fuel entry',
     description: title,
-    category: FUEL_USE_NAMES[fuelEntry.category],
+    category: FUEL_USES[fuelEntry.category].name,
     details: detail,
     amountCents: null,
     problem: isFuelRateMissing(fuelEntry) ? 'Needs a rate' : null,

@@ -1,32 +1,29 @@
-import { findCategory } from '../categories';
 import { formatDate } from '../dates';
-import { formatNumber } from '../decimal';
+import { formatLitres, FUEL_TYPE_NAMES } from '../fuel/fuel-text';
 import { formatCents } from '../money';
+import { getTransactionTitle, GST_STATUS_NAMES } from '../transactions/transaction-text';
 import { describeGstFormula } from './describe-transaction';
 import { findNoTfnRate, findWithholdingScale } from './withholding';
 
-const UNTAXED_SALE_TEXTS = { gstFree: 'GST-free', inputTaxed: 'Input-taxed' };
 const REFUND_PREFIXES = { samePeriod: 'Refund: ', priorPeriod: 'Refund from an earlier BAS: ' };
 const SCALE_NAMES = { 1: 'no tax-free threshold', 2: 'tax-free threshold', 3: 'foreign resident' };
 
 function describeSaleAmount({ gstStatus, amount, includesGst, gstCents }) {
   if (gstStatus !== 'taxable') {
-    return UNTAXED_SALE_TEXTS[gstStatus];
+    return GST_STATUS_NAMES[gstStatus];
   }
   const gstText = `${formatCents(gstCents)} GST`;
   return includesGst ? `Includes ${gstText}` : `${formatCents(amount)} plus ${gstText}`;
 }
 
 function describeTransaction(transaction, labelCode, rateTable) {
-  const { kind, description, categoryId, refundType } = transaction;
   const formula =
     labelCode === 'G1'
       ? describeSaleAmount(transaction)
       : describeGstFormula(transaction, rateTable);
-  const kindName = kind === 'sale' ? 'Sale' : 'Purchase';
   return {
-    title: description || (findCategory(categoryId)?.name ?? kindName),
-    detail: (REFUND_PREFIXES[refundType] ?? '') + formula,
+    title: getTransactionTitle(transaction),
+    detail: (REFUND_PREFIXES[transaction.refundType] ?? '') + formula,
   };
 }
 
@@ -58,8 +55,8 @@ function describePayRun(payRun, labelCode, rateTable) {
 }
 
 function describeFuelEntry({ fuelType, litres, rateCentsPerLitre, rateOverride }) {
-  const title = fuelType === 'diesel' ? 'Diesel' : 'Petrol';
-  const litresText = `${formatNumber(litres)} L`;
+  const title = FUEL_TYPE_NAMES[fuelType];
+  const litresText = formatLitres(litres);
   if (rateCentsPerLitre === null) {
     return { title, detail: `${litresText}, rate unavailable` };
   }

@@ -7,7 +7,7 @@ import { LineForm } from '../../components/lines/LineForm';
 import { useLineRoute } from '../../components/lines/use-line-route';
 import { Hint } from '../../components/ui/Hint';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
-import { previewFuelEntry, previewStoredFuelEntry } from '../../lib/fuel-preview';
+import { previewFuelEntry, previewStoredFuelEntry } from '../../lib/fuel/fuel-preview';
 import {
   createFuelEntryFormSchema,
   toFuelEntryFormValues,

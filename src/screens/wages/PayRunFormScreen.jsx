@@ -8,7 +8,6 @@ import { PayFields } from '../../components/wages/PayFields';
 import { PayResult } from '../../components/wages/PayResult';
 import { WithholdingScopeHint } from '../../components/wages/WithholdingScopeHint';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
-import { previewPay, previewStoredPay } from '../../lib/pay-preview';
 import {
   createPayRunFormSchema,
   toNextEmployeeValues,
@@ -16,6 +15,7 @@ import {
   toPrefilledValues,
 } from '../../lib/schemas/pay-run-form';
 import { getInitialDate } from '../../lib/tax/lookup-date';
+import { previewPay, previewStoredPay } from '../../lib/wages/pay-preview';
 
 function pickEmployeeLabel({ employeeLabel }) {
   return { employeeLabel };

@@ -11,15 +11,15 @@ import { WithholdingScopeHint } from '../../components/wages/WithholdingScopeHin
 import { usePeriod, useRepositories } from '../../contexts/RecordsContext';
 import { useRateTable } from '../../contexts/ServicesContext';
 import { usePeriodLines } from '../../contexts/use-period-lines';
-import { previewPay } from '../../lib/pay-preview';
 import { formatPeriodName } from '../../lib/period-dates';
-import { previewRepeatedPay } from '../../lib/repeat-pay-preview';
 import {
   createRepeatPayFormSchema,
   toContinuedPayValues,
   toRepeatPayFormValues,
 } from '../../lib/schemas/repeat-pay-form';
 import { formatCount } from '../../lib/text';
+import { previewPay } from '../../lib/wages/pay-preview';
+import { previewRepeatedPay } from '../../lib/wages/repeat-pay-preview';
 
 /** The screen that opens this one must hold the period's lines. */
 export function RepeatPayScreen({ route }) {

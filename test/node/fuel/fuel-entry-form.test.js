@@ -1,5 +1,5 @@
 import rateTable from '../../../src/data/rate-table.json';
-import { previewFuelEntry } from '../../../src/lib/fuel-preview';
+import { previewFuelEntry } from '../../../src/lib/fuel/fuel-preview';
 import {
   createFuelEntryFormSchema,
   toFuelEntryFormValues,

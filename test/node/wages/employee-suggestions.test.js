@@ -1,4 +1,4 @@
-import { listEmployees, suggestLastPays } from '../../../src/lib/employee-suggestions';
+import { listEmployees, suggestLastPays } from '../../../src/lib/wages/employee-suggestions';
 import { buildPayRun } from '../../builders';
 
 const employees = listEmployees([

@@ -1,6 +1,6 @@
 // In the ATO’s 2026–27 samples, $1,282 a week with the tax-free threshold has $229 withheld.
 import rateTable from '../../../src/data/rate-table.json';
-import { previewPay, previewStoredPay } from '../../../src/lib/pay-preview';
+import { previewPay, previewStoredPay } from '../../../src/lib/wages/pay-preview';
 import {
   createPayRunFormSchema,
   toPayRunFormValues,

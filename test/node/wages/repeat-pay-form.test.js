@@ -1,6 +1,6 @@
 // In the ATO’s 2026–27 samples, $1,282 a week with the tax-free threshold has $229 withheld.
 import rateTable from '../../../src/data/rate-table.json';
-import { previewRepeatedPay } from '../../../src/lib/repeat-pay-preview';
+import { previewRepeatedPay } from '../../../src/lib/wages/repeat-pay-preview';
 import {
   createRepeatPayFormSchema,
   toContinuedPayValues,

@@ -1,6 +1,6 @@
-import { amountSchema, parseOrNull } from './schemas/field-schemas';
-import { applyPayeeRules, findTableDate, isTableMissing } from './tax/payee-rules';
-import { calculateWithholding, getWithheldCents } from './tax/withholding';
+import { amountSchema, parseOrNull } from '../schemas/field-schemas';
+import { applyPayeeRules, findTableDate, isTableMissing } from '../tax/payee-rules';
+import { calculateWithholding, getWithheldCents } from '../tax/withholding';
 
 function splitPay(grossCents, withheldCents) {
   const isValid = grossCents !== null && withheldCents !== null && withheldCents <= grossCents;

@@ -1,6 +1,6 @@
-import { parseOrNull } from './schemas/field-schemas';
-import { fuelRateSchema, litresSchema, lookUpFuelRate } from './schemas/fuel-entry-form';
-import { calculateFuelCredit, isFuelRateMissing } from './tax/fuel';
+import { parseOrNull } from '../schemas/field-schemas';
+import { fuelRateSchema, litresSchema, lookUpFuelRate } from '../schemas/fuel-entry-form';
+import { calculateFuelCredit, isFuelRateMissing } from '../tax/fuel';
 
 /** Returns the result of a fuel form while it is typed. A number is null until it is known. */
 export function previewFuelEntry(formValues, { period, rateTable }) {

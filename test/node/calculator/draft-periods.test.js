@@ -1,4 +1,4 @@
-import { listDraftPeriods, searchDraftPeriods } from '../../../src/lib/draft-periods';
+import { listDraftPeriods, searchDraftPeriods } from '../../../src/lib/calculator/draft-periods';
 import { buildBusiness, buildPeriod } from '../../builders';
 
 const drafts = listDraftPeriods(

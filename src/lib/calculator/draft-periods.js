@@ -1,7 +1,7 @@
-import { groupBy } from './arrays';
-import { compareDates } from './dates';
-import { formatPeriodName } from './period-dates';
-import { normaliseName } from './text';
+import { groupBy } from '../arrays';
+import { compareDates } from '../dates';
+import { formatPeriodName } from '../period-dates';
+import { normaliseName } from '../text';
 
 /** Returns `{ periodId, periodName, businessName }` for each draft, by business and then newest first. */
 export function listDraftPeriods(businesses, periods) {

@@ -1,6 +1,6 @@
-import { sumBy } from './arrays';
+import { sumBy } from '../arrays';
+import { findEmployeePayDates, planPayDates } from '../tax/repeat-pay-plan';
 import { previewPay } from './pay-preview';
-import { findEmployeePayDates, planPayDates } from './tax/repeat-pay-plan';
 
 function sumPays(pays) {
   if (pays.length === 0 || pays.some(pay => pay.withheldCents === null)) {

@@ -1,5 +1,5 @@
-import { groupBy } from './arrays';
-import { normaliseName } from './text';
+import { groupBy } from '../arrays';
+import { normaliseName } from '../text';
 
 const MAX_SUGGESTION_COUNT = 3;
 
