@@ -84,7 +84,9 @@ export const screens = [
     text: buildQuarterStatement({ startDate: '2026-07-01' }),
     steps: [waitForText('Nothing new to import')],
   }),
-  defineScreen('import-omitted-rows', { steps: [/possible duplicate/] }),
+  defineScreen('import-omitted-rows', {
+    steps: [commitImport, page => chooseStatement(page, MIXED_STATEMENT), /already imported/],
+  }),
   defineScreen('import-payee', { steps: [/^AAMI/i] }),
   defineScreen('import-receipt-invalid', {
     steps: [/^AAMI/i, /^GST on the receipt/, page => fillField(page, 'Total GST', '200'), 'Save'],

@@ -1,7 +1,9 @@
 import { createContext, use, useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRetainedValue } from '../../contexts/use-retained-value';
 import { describeAnswer } from '../../lib/import/import-text';
 import { narrowGroup } from '../../lib/import/payee-groups';
+import { sizes, spacing } from '../../theme/tokens';
 import { showUndoToast } from '../ui/toasts';
 
 /**
@@ -27,10 +29,12 @@ function toAnswerTarget({ groupKey, importKey }) {
  */
 export function useAnswerSubmit(selection) {
   const { groups, saveAnswer } = useReview();
+  // At its usual height, the toast would cover the next payee's chips on a small phone.
+  const bottomOffset = useSafeAreaInsets().bottom + sizes.actionBar + spacing.xs;
   return async function submitAnswer(answer) {
     const subject = groups.find(({ key }) => key === selection.groupKey)?.payeeName ?? 'All rows';
     const { undoChange } = await saveAnswer(toAnswerTarget(selection), answer);
-    showUndoToast(`${subject}: ${describeAnswer(answer)}`, undoChange);
+    showUndoToast(`${subject}: ${describeAnswer(answer)}`, undoChange, { bottomOffset });
   };
 }
 

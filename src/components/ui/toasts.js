@@ -12,13 +12,14 @@ function clearVisibleToast() {
   visibleToast = null;
 }
 
-function presentToast(type, message, visibilityTime, action) {
+function presentToast(type, message, visibilityTime, action, bottomOffset) {
   const position = Keyboard.isVisible() ? 'top' : 'bottom';
   visibleToast = {
     type,
     text1: message,
     position,
     visibilityTime,
+    bottomOffset,
     props: { action },
     onHide: clearVisibleToast,
   };
@@ -52,8 +53,11 @@ export function showErrorToast(error, fallbackMessage = DEFAULT_ERROR_MESSAGE, a
   showErrorMessage(error.userMessage ?? fallbackMessage, action);
 }
 
-/** Offers Undo. A failed undo offers itself again, because nothing else can restore the change. */
-export function showUndoToast(message, undoChange) {
+/**
+ * Offers Undo. A failed undo offers itself again, because nothing else can restore the change.
+ * `bottomOffset`, in points, replaces that of `ToastHost`.
+ */
+export function showUndoToast(message, undoChange, { bottomOffset } = {}) {
   async function runUndo() {
     try {
       await undoChange();
@@ -61,5 +65,11 @@ export function showUndoToast(message, undoChange) {
       showErrorToast(error, 'Couldn’t undo that.', { label: 'Try again', onPress: runUndo });
     }
   }
-  showToast(message, { label: 'Undo', onPress: runUndo });
+  presentToast(
+    'info',
+    message,
+    LONG_DURATION_MS,
+    { label: 'Undo', onPress: runUndo },
+    bottomOffset,
+  );
 }

@@ -12,7 +12,6 @@ import {
   buildRow,
   buildStoredLines,
   calculateLabels,
-  getLargestGroup,
 } from './import-builders';
 import { readSample } from './statement-samples';
 
