@@ -11,23 +11,23 @@ function describeProgress({ basSections, isNil }) {
       message: 'You have nothing to report, but you must still lodge by the due date.',
     };
   }
-  const entries = basSections.flatMap(section => section.entries);
-  const copiedCount = entries.filter(entry => entry.isCopied).length;
+  const rows = basSections.flatMap(section => section.rows).filter(row => row.copyText !== null);
+  const copiedCount = rows.filter(row => row.isCopied).length;
   return {
-    value: `${copiedCount} of ${entries.length}`,
+    value: `${copiedCount} of ${rows.length}`,
     suffix: 'copied',
     message:
-      copiedCount === entries.length
+      copiedCount === rows.length
         ? 'Compare the form’s totals with the ones below, then lodge it.'
         : 'Open this BAS in the ATO’s online services. Tap a figure here, then paste it there.',
   };
 }
 
-/** `checklist` is the result of `buildAtoChecklist`. */
-export function CopyProgressCard({ period, checklist }) {
+/** `atoForm` is the result of `buildAtoForm`. */
+export function CopyProgressCard({ period, atoForm }) {
   const dueDate = calculateDueDate(period, useRateTable());
   const today = useToday();
-  const { value, suffix, message } = describeProgress(checklist);
+  const { value, suffix, message } = describeProgress(atoForm);
   return (
     <HeroCard title="Your BAS" tag={describeDueDate(dueDate, today)}>
       <HeroFigure value={value} suffix={suffix} />

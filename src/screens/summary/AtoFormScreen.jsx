@@ -1,9 +1,10 @@
+import { Fragment } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { FinaliseButton } from '../../components/periods/FinaliseButton';
+import { AtoFormSection } from '../../components/summary/AtoFormSection';
 import { CopyProgressCard } from '../../components/summary/CopyProgressCard';
-import { CopyRow } from '../../components/summary/CopyRow';
 import { IncompleteBanner } from '../../components/summary/IncompleteBanner';
-import { LabelRow, LabelSubRow } from '../../components/summary/LabelRow';
+import { LabelRow } from '../../components/summary/LabelRow';
 import { PeriodScreen } from '../../components/summary/PeriodScreen';
 import { Hint } from '../../components/ui/Hint';
 import { PillButton } from '../../components/ui/Pill';
@@ -13,29 +14,28 @@ import { showToast, showUndoToast } from '../../components/ui/toasts';
 import { useAction } from '../../components/ui/use-action';
 import { usePeriod, useRepositories } from '../../contexts/RecordsContext';
 import { useRateTable, useServices } from '../../contexts/ServicesContext';
-import { buildAtoChecklist } from '../../lib/tax/ato-checklist';
+import { buildAtoForm, describeInstalmentChoice } from '../../lib/tax/ato-form';
 
-const GST_QUESTION_ROW = { name: 'Does G1 include GST?', displayText: 'Yes' };
-
-export function AtoFormScreen({ route }) {
+export function AtoFormScreen({ navigation, route }) {
   const period = usePeriod(route.params.periodId);
   const { copyText } = useServices();
   const { updatePeriod } = useRepositories();
   const { runAction } = useAction();
-  const checklist = buildAtoChecklist(period, useRateTable());
-  const { summary, basSections, statementSections, totals, isNil } = checklist;
+  const atoForm = buildAtoForm(period, useRateTable());
+  const { basSections, statementSections, totals, isComplete, isNil } = atoForm;
+  const instalmentNote = describeInstalmentChoice(period);
   const { copiedLabels } = period;
 
-  async function copyEntry(entry) {
-    await copyText(entry.copyText);
-    if (entry.isCopied) {
-      showToast(`Copied ${entry.copyText} again`);
+  async function copyFigure(row) {
+    await copyText(row.copyText);
+    if (row.isCopied) {
+      showToast(`Copied ${row.copyText} again`);
       return;
     }
     // The tick confirms a first copy, because a toast would cover the next row.
     AccessibilityInfo.announceForAccessibility('Copied');
     await updatePeriod(period.id, {
-      copiedLabels: { ...copiedLabels, [entry.key]: entry.copyText },
+      copiedLabels: { ...copiedLabels, [row.key]: row.copyText },
     });
   }
 
@@ -44,18 +44,16 @@ export function AtoFormScreen({ route }) {
     showUndoToast('Cleared the ticks', () => updatePeriod(period.id, { copiedLabels }));
   }
 
-  function renderSection({ id, title, entries }) {
+  function renderSection(section) {
     return (
-      <RowSection key={id} title={title}>
-        {entries.flatMap(entry => [
-          <CopyRow
-            key={entry.key}
-            entry={entry}
-            onPress={() => runAction(() => copyEntry(entry), 'Couldn’t copy that. Try again.')}
-          />,
-          entry.code === 'G1' && <LabelSubRow key="gstQuestion" subRow={GST_QUESTION_ROW} />,
-        ])}
-      </RowSection>
+      <Fragment key={section.id}>
+        <AtoFormSection
+          section={section}
+          onCopy={row => runAction(() => copyFigure(row), 'Couldn’t copy that. Try again.')}
+          onOpenInstalment={() => navigation.navigate('InstalmentForm', { periodId: period.id })}
+        />
+        {section.id === 'instalments' && instalmentNote && <Hint>{instalmentNote}</Hint>}
+      </Fragment>
     );
   }
 
@@ -65,8 +63,8 @@ export function AtoFormScreen({ route }) {
   return (
     <PeriodScreen period={period} title="Copy to ATO form" headerActions={headerActions}>
       <ScrollBody>
-        <CopyProgressCard period={period} checklist={checklist} />
-        {!summary.isComplete && <IncompleteBanner period={period} />}
+        <CopyProgressCard period={period} atoForm={atoForm} />
+        {!isComplete && <IncompleteBanner period={period} />}
         {basSections.map(renderSection)}
         {!isNil && (
           <>

@@ -1,65 +1,72 @@
-import { buildAtoForm } from '../../../src/lib/tax/ato-form';
-import { calculateSummary } from '../../../src/lib/tax/summary';
+import rateTable from '../../../src/data/rate-table.json';
+import { buildAtoForm, describeInstalmentChoice } from '../../../src/lib/tax/ato-form';
 import {
   buildFuelEntry,
   buildPayRun,
+  buildPeriod,
   buildPeriodRecords,
   buildPurchase,
   buildSale,
 } from '../../builders';
 
+const AMOUNT_METHOD = { instalmentMethod: 'amount', notionalAmount: 2500_00 };
+const VARIED_AMOUNT = { ...AMOUNT_METHOD, variedAmount: 0, variationReason: '21' };
+const RATE_METHOD = { instalmentMethod: 'rate', instalmentIncome: 900_50, instalmentRate: 5 };
+
 function buildForm(records) {
-  const periodRecords = buildPeriodRecords(records);
-  return buildAtoForm(
-    periodRecords.period,
-    calculateSummary(periodRecords, { roundSummary: false }),
-  );
+  return buildAtoForm(buildPeriodRecords(records).period, rateTable);
 }
 
-function formatRows(rows) {
-  return rows.map(row => `${row.code}=${row.copyText}`).join(' ');
+function listFormRows(records) {
+  return buildForm(records).basSections.flatMap(section => section.rows);
 }
 
 test.each([
   ['G1=12345 1A=1122 1B=0', { transactions: [buildSale({ amount: 12_345_67 })] }],
   ['G1=0 1A=0 1B=0 W1=300 W2=0', { payRuns: [buildPayRun({ gross: 300_00 })] }],
   ['G1=0 1A=0 1B=0 7D=53', { fuelEntries: [buildFuelEntry()] }],
-  [
-    'G1=0 1A=0 1B=0 T1=0',
-    { period: { instalmentMethod: 'rate', instalmentIncome: 0, instalmentRate: 5 } },
-  ],
+  ['G1=0 1A=0 1B=0 T1=0', { period: { ...RATE_METHOD, instalmentIncome: 0 } }],
   [
     'G1=0 1A=0 1B=0 T1=900 T3=1.75 T4=23',
-    {
-      period: {
-        instalmentMethod: 'rate',
-        instalmentIncome: 900_50,
-        instalmentRate: 5,
-        variedRate: 1.75,
-        variationReason: '23',
-      },
-    },
+    { period: { ...RATE_METHOD, variedRate: 1.75, variationReason: '23' } },
   ],
   [
     'G1=0 1A=0 1B=0 T8=4000 T9=0 T4=21',
-    {
-      period: {
-        instalmentMethod: 'amount',
-        notionalAmount: 2500_00,
-        estimatedAnnualTax: 4000_00,
-        variedAmount: 0,
-        variationReason: '21',
-      },
-    },
+    { period: { ...VARIED_AMOUNT, estimatedAnnualTax: 4000_00 } },
   ],
-])('asks the user to type %s', (expectedEntries, records) => {
-  expect(formatRows(buildForm(records).entries)).toBe(expectedEntries);
+])('asks the user to type %s', (expectedText, records) => {
+  const rows = listFormRows(records).filter(row => row.copyText !== null);
+
+  expect(rows.map(row => `${row.code}=${row.copyText}`).join(' ')).toBe(expectedText);
 });
 
-test('lists what the form fills in separately', () => {
-  const { totals } = buildForm({ period: { instalmentMethod: 'amount', notionalAmount: 2500_00 } });
+test.each([
+  ['T7', '$2,500', AMOUNT_METHOD],
+  ['T2', '5%', RATE_METHOD],
+  ['T8', 'Not entered', VARIED_AMOUNT],
+])('lists %s as "%s" with nothing to copy', (code, displayText, period) => {
+  const row = listFormRows({ period }).find(formRow => formRow.code === code);
 
-  expect(formatRows(totals)).toBe('T7=2500 5A=2500 8A=2500 8B=0 9=2500');
+  expect(row).toMatchObject({ displayText, copyText: null });
+});
+
+test('lists the totals that the form calculates separately', () => {
+  const { totals } = buildForm({ period: AMOUNT_METHOD });
+
+  expect(totals.map(row => `${row.code} ${row.displayText}`)).toEqual([
+    '5A $2,500',
+    '8A $2,500',
+    '8B $0',
+    '9 $2,500 payable',
+  ]);
+});
+
+test.each([
+  ['(option 1) and don’t vary it', AMOUNT_METHOD],
+  ['(option 1), then vary it', VARIED_AMOUNT],
+  ['(option 2)', RATE_METHOD],
+])('names the instalment choice "%s"', (expectedText, instalment) => {
+  expect(describeInstalmentChoice(buildPeriod(instalment))).toContain(expectedText);
 });
 
 test('a period with nothing to report is nil', () => {

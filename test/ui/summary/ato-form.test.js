@@ -76,6 +76,24 @@ test('ticks a monthly statement’s label separately from the BAS’s', async ()
   expect(periods[0].copiedLabels).toEqual({ '2026-10-01/W1': '900' });
 });
 
+describe('with the instalment amount method', () => {
+  const period = { instalmentMethod: 'amount', notionalAmount: 2744_00 };
+
+  test('says that the ATO’s amount goes at 5A', async () => {
+    await openAtoForm({ period });
+
+    expect(screen.getByText(/same amount goes at PAYG instalment \(5A\)/)).toBeOnTheScreen();
+  });
+
+  test('opens the instalment to correct a different T7', async () => {
+    await openAtoForm({ period });
+
+    await pressButton('T7 ATO instalment amount, $2,744');
+
+    expect(screen.getByDisplayValue(/2,?744/)).toBeOnTheScreen();
+  });
+});
+
 test('says that a nil BAS must still be lodged', async () => {
   await openAtoForm({});
 
