@@ -36,11 +36,12 @@ export function getNetDirection(netCents) {
 }
 
 function getLabelValue({ code, valueType }, period, summary, isInUse) {
-  if (valueType !== 'money') {
-    return isInUse ? (period[PERIOD_FIELDS_BY_CODE[code]] ?? null) : null;
-  }
   const field = PERIOD_FIELDS_BY_CODE[code];
-  return isInUse && field && period[field] == null ? null : summary.labels[code];
+  const dependsOnMethod = Boolean(field) || code === 'T11';
+  if ((dependsOnMethod && !isInUse) || (field && period[field] == null)) {
+    return null;
+  }
+  return valueType === 'money' ? summary.labels[code] : period[field];
 }
 
 function formatLabelValue({ valueType }, value, summary, isInUse) {
