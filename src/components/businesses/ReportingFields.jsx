@@ -1,14 +1,9 @@
 import { useWatch } from 'react-hook-form';
+import { CYCLE_NAMES, GST_BASIS_NAMES } from '../../lib/periods/reporting-names';
 import { SegmentedField } from '../forms/SegmentedField';
 
-const BASIS_OPTIONS = [
-  { value: 'cash', label: 'Cash' },
-  { value: 'accrual', label: 'Accrual' },
-];
-const CYCLE_OPTIONS = [
-  { value: 'quarterly', label: 'Quarterly' },
-  { value: 'monthly', label: 'Monthly' },
-];
+const BASIS_OPTIONS = Object.entries(GST_BASIS_NAMES).map(([value, label]) => ({ value, label }));
+const CYCLE_OPTIONS = Object.entries(CYCLE_NAMES).map(([value, label]) => ({ value, label }));
 const HINT_BY_BASIS = {
   cash: 'You report GST when the money is paid. Most small businesses do.',
   accrual: 'You report GST when the invoice is issued, even if it’s unpaid.',

@@ -35,6 +35,7 @@ export function BusinessCard({ overview }) {
         accessible={false}
         leading={<Tile text={getInitials(name)} />}
         title={name}
+        titleLineLimit={2}
         subtitle={abnText}
         {...(netAmount && getNetAmountProps(netAmount))}
       />

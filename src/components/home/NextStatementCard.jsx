@@ -14,21 +14,21 @@ import { Touchable } from '../ui/Touchable';
 import { useAction } from '../ui/use-action';
 
 /** Opens the overview's next statement, and first creates its period if there is none. */
-export function NextStatementCard({ overview }) {
+export function NextStatementCard({ overview: { business, nextStatement } }) {
   const navigation = useNavigation();
   const { createPeriod } = useRepositories();
   const { runAction } = useAction();
   const today = useToday();
   const roundSummary = useRoundSummary();
-  const { title, tag, figure, figureSuffix, subject, dueText, actionLabel } = describeNextStatement(
-    overview,
+  const { title, tag, figure, figureSuffix, detail, dueText, actionLabel } = describeNextStatement(
+    nextStatement,
     { today, roundSummary },
   );
 
   async function openStatement() {
-    const { type, period, periodRange } = overview.nextStatement;
+    const { type, period, periodRange } = nextStatement;
     const { id: periodId, status } =
-      period ?? (await createPeriod({ businessId: overview.business.id, ...periodRange }));
+      period ?? (await createPeriod({ businessId: business.id, ...periodRange }));
     if (status === 'finalised') {
       navigation.navigate('Summary', { periodId });
     } else {
@@ -39,13 +39,23 @@ export function NextStatementCard({ overview }) {
   const figureText = figureSuffix ? `${figure} ${figureSuffix}` : figure;
   return (
     <Touchable
-      aria-label={[title, subject, figureText, dueText, tag, actionLabel].join(', ')}
+      aria-label={[
+        title,
+        `${business.name} · ${detail}`,
+        figureText,
+        dueText,
+        tag,
+        actionLabel,
+      ].join(', ')}
       onPress={() => runAction(openStatement)}
     >
       <HeroCard title={title} tag={tag}>
         <View importantForAccessibility="no-hide-descendants">
           <HeroFigure value={figure} suffix={figureSuffix} />
-          <AppText color="onGradient">{subject}</AppText>
+          <View style={styles.subject}>
+            <AppText color="onGradient" numberOfLines={1}>{`${business.name} ·`}</AppText>
+            <AppText color="onGradient">{detail}</AppText>
+          </View>
         </View>
         <View style={styles.footer}>
           <View style={styles.footerItem}>
@@ -67,6 +77,7 @@ export function NextStatementCard({ overview }) {
 }
 
 const styles = StyleSheet.create({
+  subject: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

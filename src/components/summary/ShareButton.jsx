@@ -20,7 +20,7 @@ const EXPORT_FORMATS = [
   },
   {
     label: 'PDF report',
-    description: 'The figures and the lines behind them, to file',
+    description: 'The figures and their lines, to file',
     icon: FileText,
     createFile: createPdfFile,
   },

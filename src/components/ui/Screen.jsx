@@ -10,6 +10,7 @@ import { ScreenFrame } from './ScreenFrame';
 /** A screen of the stack. Its header starts with Back, or with Close when `hasCloseButton`. */
 export function Screen({
   title,
+  titleLineLimit = 2,
   subtitle,
   hasCloseButton = false,
   headerActions,
@@ -37,7 +38,7 @@ export function Screen({
           role="heading"
           variant="heading"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          numberOfLines={2}
+          numberOfLines={titleLineLimit}
         >
           {title}
         </AppText>

@@ -2,6 +2,7 @@ import { formatAbn } from '../abn';
 import { formatDate } from '../dates';
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '../disclaimer';
 import { formatPeriodName } from '../period-dates';
+import { GST_BASIS_NAMES } from '../periods/reporting-names';
 import { calculateDueDate } from '../tax/due-dates';
 import { listStatementSections } from '../tax/statement-sections';
 import {
@@ -26,7 +27,7 @@ export function buildSummaryReport({ business, period, summary, rateTable, today
     facts: [
       business.abn && ['ABN', formatAbn(business.abn)],
       ['Period', `${formatDate(period.startDate)} to ${formatDate(period.endDate)}`],
-      ['GST basis', period.gstBasis === 'cash' ? 'Cash' : 'Accrual'],
+      ['GST basis', GST_BASIS_NAMES[period.gstBasis]],
       ['Due', formatDate(calculateDueDate(period, rateTable), 'weekdayFull')],
       ['Status', formatExportStatus({ period, summary })],
     ].filter(Boolean),

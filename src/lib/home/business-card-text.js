@@ -6,16 +6,23 @@ import { summariseTotals } from '../tax/summary';
 import { isStatementPending } from './next-statement';
 import { describeStatement } from './statement-text';
 
-function listCardStatements({ latestPeriod, nextStatement }, rateTable) {
+function buildBasStatement(period, rateTable) {
+  return { type: 'bas', range: period, period, dueDate: calculateDueDate(period, rateTable) };
+}
+
+function listCardStatements({ latestPeriod, previousPeriod, nextStatement }, { today, rateTable }) {
   if (!latestPeriod) {
     return [nextStatement];
   }
-  const dueDate = calculateDueDate(latestPeriod, rateTable);
-  const latestStatement = { type: 'bas', range: latestPeriod, period: latestPeriod, dueDate };
   const isLatestNext = nextStatement.type === 'bas' && nextStatement.period === latestPeriod;
-  return isStatementPending(nextStatement) && !isLatestNext
-    ? [latestStatement, nextStatement]
-    : [latestStatement];
+  // A finalised BAS may still have to be lodged and paid after the next period is started.
+  const isPreviousDue =
+    previousPeriod?.status === 'finalised' && calculateDueDate(previousPeriod, rateTable) >= today;
+  return [
+    buildBasStatement(latestPeriod, rateTable),
+    isPreviousDue && buildBasStatement(previousPeriod, rateTable),
+    isStatementPending(nextStatement) && !isLatestNext && nextStatement,
+  ].filter(Boolean);
 }
 
 function describeOtherDrafts(drafts) {
@@ -30,7 +37,7 @@ function describeOtherDrafts(drafts) {
  */
 export function describeBusinessCard(overview, { today, rateTable, roundSummary }) {
   const { business, latestPeriod, otherDrafts } = overview;
-  const statusLines = listCardStatements(overview, rateTable).map(statement => ({
+  const statusLines = listCardStatements(overview, { today, rateTable }).map(statement => ({
     text: describeStatement(statement, today),
     period: statement.period,
   }));

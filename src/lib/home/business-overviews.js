@@ -20,6 +20,7 @@ function buildOverview(business, periods, calendar) {
     periods,
     searchName: toSearchText(business.name),
     latestPeriod,
+    previousPeriod: earlierPeriods[0] ?? null,
     nextStatement,
     otherDrafts: earlierPeriods.filter(
       period => period.status === 'draft' && period !== nextStatement.period,

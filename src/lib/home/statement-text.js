@@ -8,16 +8,16 @@ import { formatPeriodName } from '../period-dates';
 import { summariseTotals } from '../tax/summary';
 
 const TITLE_BY_TYPE = { bas: 'Next BAS due', ias: 'Monthly withholding due' };
-const ACTION_LABEL_BY_STATUS = { draft: 'Continue', finalised: 'View summary' };
+const ACTION_LABEL_BY_STATUS = { draft: 'Continue', finalised: 'Summary' };
 
-function formatStatementName({ type, range }) {
+function formatStatementRange({ type, range }) {
   return type === 'ias' ? `${formatPeriodName(range)} IAS` : formatPeriodName(range);
 }
 
 /** Gives `December 2026 · due 21 Jan`. A finalised period omits a date that has passed. */
 export function describeStatement(statement, today) {
   const { dueDate, period } = statement;
-  const name = formatStatementName(statement);
+  const name = formatStatementRange(statement);
   const dateText = formatShortDueDate(dueDate, today);
   if (dueDate >= today) {
     return `${name} · due ${dateText}`;
@@ -39,7 +39,7 @@ function describeStatementAmount({ type, range, period }, roundSummary) {
 }
 
 /** Returns the texts of Home's leading card. `figureSuffix` is null before the period is started. */
-export function describeNextStatement({ business, nextStatement }, { today, roundSummary }) {
+export function describeNextStatement(nextStatement, { today, roundSummary }) {
   const { type, range, period, dueDate } = nextStatement;
   const dateTexts = {
     title: TITLE_BY_TYPE[type],
@@ -51,7 +51,7 @@ export function describeNextStatement({ business, nextStatement }, { today, roun
       ...dateTexts,
       figure: formatPeriodName(range),
       figureSuffix: null,
-      subject: `${business.name} · Not started`,
+      detail: 'Not started',
       actionLabel: 'Start',
     };
   }
@@ -63,7 +63,7 @@ export function describeNextStatement({ business, nextStatement }, { today, roun
     ...dateTexts,
     figure: amountText,
     figureSuffix: isComplete ? direction : `${direction}, incomplete`,
-    subject: `${business.name} · ${formatStatementName(nextStatement)}`,
+    detail: formatStatementRange(nextStatement),
     actionLabel: ACTION_LABEL_BY_STATUS[period.status],
   };
 }

@@ -9,9 +9,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useBusiness, useBusinessPeriods } from '../../contexts/RecordsContext';
-
-const CYCLE_NAMES = { quarterly: 'Quarterly', monthly: 'Monthly' };
-const BASIS_NAMES = { cash: 'Cash basis', accrual: 'Accrual basis' };
+import { CYCLE_NAMES, GST_BASIS_NAMES } from '../../lib/periods/reporting-names';
 
 export function BusinessDetailScreen({ navigation, route }) {
   const { businessId } = route.params;
@@ -31,7 +29,8 @@ export function BusinessDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={business.name}
-      subtitle={`${CYCLE_NAMES[business.cycle]} · ${BASIS_NAMES[business.gstBasis]}`}
+      titleLineLimit={1}
+      subtitle={`${CYCLE_NAMES[business.cycle]} · ${GST_BASIS_NAMES[business.gstBasis]} basis`}
       headerActions={editButton}
       footer={hasPeriods && <ActionBar>{newPeriodButton}</ActionBar>}
     >

@@ -86,3 +86,27 @@ test('lists an old draft under the latest period', () => {
     'Jan–Mar 2024',
   ]);
 });
+
+test('keeps the due date of a finalised quarter after the next one is started', () => {
+  const currentDraft = buildPeriod({
+    id: 'current',
+    startDate: '2027-01-01',
+    endDate: '2027-03-31',
+  });
+
+  expect(listStatusTexts([buildPeriod({ status: 'finalised' }), currentDraft])).toEqual([
+    'Jan–Mar 2027 · due 28 Apr',
+    'Oct–Dec 2026 · due 2 Mar',
+  ]);
+});
+
+test('omits a finalised quarter whose due date has passed', () => {
+  const earlierPeriod = buildPeriod({
+    id: 'earlier',
+    startDate: '2026-07-01',
+    endDate: '2026-09-30',
+    status: 'finalised',
+  });
+
+  expect(listStatusTexts([earlierPeriod, buildPeriod()])).toEqual(['Oct–Dec 2026 · due 2 Mar']);
+});

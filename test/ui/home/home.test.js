@@ -52,7 +52,7 @@ test('shows an error when a period cannot be started', async () => {
 test('opens the summary when everything is finalised', async () => {
   await renderApp({ businesses: [{ periods: [{ status: 'finalised' }] }] });
 
-  await pressButton(/Finalised, View summary$/);
+  await pressButton(/Finalised, Summary$/);
 
   expect(screen.getByRole('heading', { name: 'Summary' })).toBeOnTheScreen();
 });
