@@ -41,7 +41,7 @@ export const screens = [
   },
   {
     name: 'summary-working',
-    demo: 'large',
+    demo: 'small',
     showScreen: createSummaryFlow({ businessName: 'Karri' }, /^1B /),
   },
   {

@@ -4,7 +4,7 @@ import { FUEL_USES } from '../fuel/fuel-text';
 import { formatCents } from '../money';
 import { describeContribution } from '../tax/describe-contribution';
 import { isFuelRateMissing } from '../tax/fuel';
-import { calculateGstSteps } from '../tax/gst';
+import { calculateGstSteps, calculateInclusiveAmount } from '../tax/gst';
 import { isWithholdingMissing } from '../tax/withholding';
 import { GST_STATUS_NAMES, KIND_NAMES } from '../transactions/transaction-text';
 
@@ -17,10 +17,10 @@ const PAYEE_TYPE_NAMES = {
 };
 
 function listTaxableDetails(transaction, rateTable) {
-  const { includesGst, invoiceGstCents, needsReview, businessUsePercent } = transaction;
+  const { amount, includesGst, invoiceGstCents, needsReview, businessUsePercent } = transaction;
   const { chargedCents, cappedCents } = calculateGstSteps(transaction, rateTable);
   return [
-    includesGst ? 'incl. GST' : 'excl. GST',
+    includesGst ? 'incl. GST' : `${formatCents(amount)} plus GST`,
     invoiceGstCents !== null && !needsReview && `${formatCents(invoiceGstCents)} GST on receipt`,
     cappedCents < chargedCents && 'car limit applied',
     businessUsePercent < 100 && `${businessUsePercent}% business use`,
@@ -28,7 +28,8 @@ function listTaxableDetails(transaction, rateTable) {
 }
 
 function describeTransaction(transaction, rateTable) {
-  const { kind, gstStatus, refundType, amount } = transaction;
+  const { kind, gstStatus, refundType } = transaction;
+  const inclusiveCents = calculateInclusiveAmount(transaction, rateTable);
   const isSale = kind === 'sale';
   const reportedGroup = isSale ? 'Sales' : 'Purchases';
   const excludedGroup = isSale ? 'Money in, not on BAS' : 'Money out, not on BAS';
@@ -40,7 +41,7 @@ function describeTransaction(transaction, rateTable) {
     category: findCategory(transaction.categoryId)?.name,
     gstStatus: GST_STATUS_NAMES[gstStatus],
     details: [REFUND_NAMES[refundType]].concat(taxableDetails).filter(Boolean).join(', '),
-    amountCents: refundType ? 0 - amount : amount,
+    amountCents: refundType ? 0 - inclusiveCents : inclusiveCents,
     problem: transaction.needsReview ? 'Needs review' : null,
   };
 }
@@ -96,7 +97,7 @@ const DESCRIBERS_BY_LINE_TYPE = {
 /**
  * Returns `{ group, type, description, amountCents }`, and the texts `category`, `gstStatus`,
  * `details` and `problem` where they apply. `group` is the title of the line's table in the PDF.
- * `amountCents` is negative for a refund and null for fuel.
+ * `amountCents` includes GST, so that it can be summed. It is negative for a refund and null for fuel.
  */
 export function describeLine(lineType, line, rateTable) {
   return DESCRIBERS_BY_LINE_TYPE[lineType](line, rateTable);

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 import { groupBy } from '../arrays';
+import { formatLabelName } from '../bas-labels';
 import { formatPlainAmount } from '../money';
+import { calculateInstalment } from '../tax/instalments';
 import { listLineRows, listUsedLabels } from './line-rows';
 import { formatExportStatus } from './summary-report';
 
@@ -34,9 +36,27 @@ function listLabelColumns(rows) {
   );
 }
 
-/** Returns one header row and one row for each line. The byte order mark makes Excel read UTF-8. */
+/** The instalment is not a line, but the net amount cannot be reconciled without it. */
+function listInstalmentRows({ period, summary }) {
+  const { sourceLabelCode, missingLabelCodes } = calculateInstalment(period);
+  if (sourceLabelCode === null) {
+    return [];
+  }
+  const row = {
+    date: period.endDate,
+    type: 'PAYG instalment',
+    description: formatLabelName(sourceLabelCode),
+    amountCents: summary.labels['5A'],
+    labelCents: { '5A': summary.labels['5A'] },
+    statementName: null,
+    problem: missingLabelCodes.length > 0 ? 'Not finished' : null,
+  };
+  return [row];
+}
+
+/** Returns a header row, each line and any instalment. The byte order mark makes Excel read UTF-8. */
 export function buildLinesCsv(exportInput) {
-  const rows = listLineRows(exportInput);
+  const rows = listLineRows(exportInput).concat(listInstalmentRows(exportInput));
   const statusText = formatExportStatus(exportInput);
   const columns = [
     ...LINE_COLUMNS,

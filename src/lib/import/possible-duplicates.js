@@ -1,11 +1,10 @@
 import { groupBy } from '../arrays';
-import { calculateGstSteps } from '../tax/gst';
+import { calculateInclusiveAmount } from '../tax/gst';
 import { getDirection } from './categorise';
 import { getDateAndAmountKey, isFeeKey } from './import-keys';
 
 function getTypedLineKey(line, rateTable) {
-  const addedGstCents = line.includesGst ? 0 : calculateGstSteps(line, rateTable).chargedCents;
-  const paidCents = line.amount + addedGstCents;
+  const paidCents = calculateInclusiveAmount(line, rateTable);
   return `${line.date}|${getDirection(line) === 'in' ? paidCents : -paidCents}`;
 }
 

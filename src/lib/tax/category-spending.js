@@ -1,12 +1,12 @@
 import { groupBy, sumBy } from '../arrays';
 import { findCategory } from '../categories';
 import { multiplyByRatio } from '../rounding';
-import { calculateGstSteps } from './gst';
+import { calculateInclusiveAmount } from './gst';
 
 function calculateSpentCents(purchase, rateTable) {
-  const { amount, includesGst, businessUsePercent, refundType } = purchase;
-  const addedGstCents = includesGst ? 0 : calculateGstSteps(purchase, rateTable).chargedCents;
-  const businessCents = multiplyByRatio(amount + addedGstCents, businessUsePercent ?? 100, 100);
+  const { businessUsePercent, refundType } = purchase;
+  const inclusiveCents = calculateInclusiveAmount(purchase, rateTable);
+  const businessCents = multiplyByRatio(inclusiveCents, businessUsePercent ?? 100, 100);
   return refundType ? -businessCents : businessCents;
 }
 

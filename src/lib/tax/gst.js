@@ -39,6 +39,12 @@ function calculateChargedGst(transaction, rateTable) {
   return transaction.invoiceGstCents ?? calculateStandardGst(transaction, rateTable);
 }
 
+/** Returns the line's full price with its GST, in cents. */
+export function calculateInclusiveAmount(transaction, rateTable) {
+  const { amount, includesGst } = transaction;
+  return includesGst ? amount : amount + calculateChargedGst(transaction, rateTable);
+}
+
 /**
  * Returns the GST after each step: `chargedCents` in the price, `cappedCents` after the car limit
  * and `gstCents` after private use. `carLimit` is null unless the line is a car purchase.

@@ -57,6 +57,28 @@ test('writes a refund as negative numbers', () => {
   });
 });
 
+test('adds the GST to an amount that was entered without it', () => {
+  const purchase = buildPurchase({ amount: 200_00, includesGst: false, businessUsePercent: 50 });
+
+  expect(exportRows({ transactions: [purchase] })).toMatchObject([
+    { Amount: '220.00', Details: '$200.00 plus GST, 50% business use' },
+  ]);
+});
+
+test('lists the PAYG instalment', () => {
+  const period = { instalmentMethod: 'rate', instalmentIncome: 106_000_00, instalmentRate: 11 };
+
+  expect(exportRows({ period })).toMatchObject([
+    { Type: 'PAYG instalment', '5A PAYG instalment': '11660.00' },
+  ]);
+});
+
+test('marks an unfinished instalment', () => {
+  expect(exportRows({ period: { instalmentMethod: 'amount' } })).toMatchObject([
+    { 'To fix': 'Not finished' },
+  ]);
+});
+
 test('orders lines by date', () => {
   const transactions = [buildSale({ date: '2026-12-01' }), buildSale({ date: '2026-10-05' })];
 
