@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 import { groupBy } from './arrays';
 
@@ -37,7 +38,7 @@ export function isIsoDate(text) {
 
 /** Returns the local calendar date of a Date or of a timestamp in milliseconds. */
 export function toIsoDate(instant) {
-  return format(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 /** Returns a Date at local noon, which no daylight saving change moves to another day. */
