@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { addTransaction, startFirstPeriod } from './support/entries';
+import { fillField } from './support/fields';
 import { clickButton, openWorkspace } from './support/navigation';
 import { openApp } from './support/open-app';
 import { swipeLeft } from './support/swipe';
@@ -52,7 +53,7 @@ test('keeps the lines after a reload', async ({ page }) => {
 
 test('saves once on a double tap', async ({ page }) => {
   await clickButton(page, 'Add');
-  await page.keyboard.type('22');
+  await fillField(page, 'Amount received', '22');
 
   await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
 

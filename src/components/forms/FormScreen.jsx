@@ -6,6 +6,7 @@ import { createStylesHook } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
+import { DeferredContent } from '../ui/DeferredContent';
 import { Screen } from '../ui/Screen';
 import { useAction } from '../ui/use-action';
 import { FormBody } from './FormBody';
@@ -62,14 +63,16 @@ export function FormScreen({
   );
   return (
     <Screen hasCloseButton footer={isReadOnly ? null : footer} {...screenProps}>
-      <FormBody
-        form={form}
-        isReadOnly={isReadOnly}
-        extraClearance={isResultPinned ? PINNED_RESULT_HEIGHT : 0}
-      >
-        {children}
-        {!isResultPinned && result}
-      </FormBody>
+      <DeferredContent placeholder={null}>
+        <FormBody
+          form={form}
+          isReadOnly={isReadOnly}
+          extraClearance={isResultPinned ? PINNED_RESULT_HEIGHT : 0}
+        >
+          {children}
+          {!isResultPinned && result}
+        </FormBody>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { LINE_TYPE_DETAILS } from './line-types';
 /** Returns memoised functions that open the form of a period's line, and delete one with Undo. */
 export function useLineActions(periodId) {
   const navigation = useNavigation();
-  const { deleteLines } = useRepositories();
+  const { deleteLines, getState } = useRepositories();
   const { runAction } = useAction();
 
   return useMemo(() => {
@@ -20,6 +20,10 @@ export function useLineActions(periodId) {
     function deleteLine(lineType, lineId, onDeleted) {
       const { noun } = LINE_TYPE_DETAILS[lineType];
       return runAction(async () => {
+        // A deleted line's row can be tapped again until its list has rendered.
+        if (!getState().linesByPeriodId[periodId][lineType].some(({ id }) => id === lineId)) {
+          return;
+        }
         const { undoChange } = await deleteLines(periodId, lineType, [lineId]);
         onDeleted?.();
         showUndoToast(`Deleted the ${noun}`, undoChange);
@@ -27,5 +31,5 @@ export function useLineActions(periodId) {
     }
 
     return { openLineForm, deleteLine };
-  }, [periodId, navigation, deleteLines, runAction]);
+  }, [periodId, navigation, deleteLines, getState, runAction]);
 }

@@ -1,14 +1,14 @@
 import { usePeriodLines } from '../../contexts/use-period-lines';
+import { DeferredContent } from '../ui/DeferredContent';
 import { FailureState } from '../ui/FailureState';
 import { SkeletonRows } from '../ui/SkeletonRows';
 
-/** Shows a skeleton or a retry state until it can render `renderLines(lines)`. */
+const SKELETON = <SkeletonRows />;
+
+/** Shows a skeleton or a retry state until it can render `renderLines(lines)`, which it defers. */
 export function PeriodLinesLoader({ periodId, renderLines }) {
   const { lines, hasFailed, retryLoad } = usePeriodLines(periodId);
-  if (lines) {
-    return renderLines(lines);
-  }
-  if (hasFailed) {
+  if (!lines && hasFailed) {
     return (
       <FailureState
         title="Couldn’t read this period"
@@ -17,5 +17,10 @@ export function PeriodLinesLoader({ periodId, renderLines }) {
       />
     );
   }
-  return <SkeletonRows />;
+
+  return (
+    <DeferredContent placeholder={SKELETON}>
+      {lines ? renderLines(lines) : SKELETON}
+    </DeferredContent>
+  );
 }

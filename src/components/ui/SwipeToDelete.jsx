@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStylesHook } from '../../theme/theme';
@@ -12,16 +12,21 @@ import { Touchable } from './Touchable';
 export function SwipeToDelete({ itemId, onDelete, children }) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
-  const [swipedItemId, setSwipedItemId] = useState(null);
-  if (swipedItemId !== null && swipedItemId !== itemId) {
-    setSwipedItemId(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+  const [renderedItemId, setRenderedItemId] = useState(itemId);
+  if (renderedItemId !== itemId) {
+    setRenderedItemId(itemId);
+    setIsSwiped(false);
   }
   useLayoutEffect(() => swipeableRef.current.reset(), [itemId]);
+  // Swipeable rebuilds its gestures and their worklets whenever one of these changes.
+  const showButton = useCallback(() => setIsSwiped(true), []);
+  const hideButton = useCallback(() => setIsSwiped(false), []);
 
   function renderDeleteAction() {
     return (
       <View style={styles.action}>
-        {swipedItemId !== null && (
+        {isSwiped && (
           <Touchable aria-label="Delete" onPress={onDelete} style={styles.button}>
             <Icon source={Trash} color="onError" />
             <AppText variant="badge" color="onError" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -38,8 +43,8 @@ export function SwipeToDelete({ itemId, onDelete, children }) {
       ref={swipeableRef}
       renderRightActions={renderDeleteAction}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwipedItemId(itemId)}
-      onSwipeableClose={() => setSwipedItemId(null)}
+      onSwipeableOpenStartDrag={showButton}
+      onSwipeableClose={hideButton}
       childrenContainerStyle={styles.row}
     >
       {children}

@@ -4,6 +4,7 @@ import { GstChartCard } from '../../components/businesses/GstChartCard';
 import { NewPeriodButton } from '../../components/periods/NewPeriodButton';
 import { PeriodList } from '../../components/periods/PeriodList';
 import { ActionBar } from '../../components/ui/ActionBar';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -34,27 +35,29 @@ export function BusinessDetailScreen({ navigation, route }) {
       headerActions={editButton}
       footer={hasPeriods && <ActionBar>{newPeriodButton}</ActionBar>}
     >
-      {hasPeriods ? (
-        <PeriodList
-          periods={periods}
-          header={
-            <GstChartCard
-              periods={periods}
-              onCompare={() => navigation.navigate('Compare', { businessId })}
-            />
-          }
-        />
-      ) : (
-        <ScrollBody>
-          <EmptyState
-            icon={CalendarPlus}
-            title="No periods yet"
-            message="A period holds the sales, purchases and wages for one BAS."
-          >
-            {newPeriodButton}
-          </EmptyState>
-        </ScrollBody>
-      )}
+      <DeferredContent placeholder={null}>
+        {hasPeriods ? (
+          <PeriodList
+            periods={periods}
+            header={
+              <GstChartCard
+                periods={periods}
+                onCompare={() => navigation.navigate('Compare', { businessId })}
+              />
+            }
+          />
+        ) : (
+          <ScrollBody>
+            <EmptyState
+              icon={CalendarPlus}
+              title="No periods yet"
+              message="A period holds the sales, purchases and wages for one BAS."
+            >
+              {newPeriodButton}
+            </EmptyState>
+          </ScrollBody>
+        )}
+      </DeferredContent>
     </Screen>
   );
 }

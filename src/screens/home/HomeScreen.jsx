@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { BusinessSearch } from '../../components/home/BusinessSearch';
 import { HomeOverview } from '../../components/home/HomeOverview';
 import { useBusinessOverviews } from '../../components/home/use-business-overviews';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { IconButton } from '../../components/ui/IconButton';
 import { Logo } from '../../components/ui/Logo';
 import { TabScreen } from '../../components/ui/TabScreen';
@@ -26,14 +27,16 @@ export function HomeScreen({ navigation }) {
   );
   return (
     <TabScreen title="Tallyroo" leading={<Logo size={34} />} headerActions={searchButton}>
-      {isSearching ? (
-        <BusinessSearch overviews={overviews} onClose={() => setIsSearching(false)} />
-      ) : (
-        <HomeOverview
-          overviews={overviews}
-          onAddBusiness={() => navigation.navigate('BusinessForm')}
-        />
-      )}
+      <DeferredContent>
+        {isSearching ? (
+          <BusinessSearch overviews={overviews} onClose={() => setIsSearching(false)} />
+        ) : (
+          <HomeOverview
+            overviews={overviews}
+            onAddBusiness={() => navigation.navigate('BusinessForm')}
+          />
+        )}
+      </DeferredContent>
     </TabScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FuelSection } from '../../components/fuel/FuelSection';
 import { InstalmentsSection } from '../../components/instalments/InstalmentsSection';
@@ -28,9 +27,7 @@ export function WorkspaceScreen({ navigation, route }) {
   const { periodId, section = 'gst' } = route.params;
   const period = usePeriod(periodId);
   const business = useBusiness(period.businessId);
-  // The tab responds first, and its list renders in the next frame.
-  const renderedSection = useDeferredValue(section);
-  const { Section } = SECTIONS.find(({ value }) => value === renderedSection);
+  const { Section } = SECTIONS.find(({ value }) => value === section);
   const isDraft = period.status === 'draft';
 
   const headerActions = (

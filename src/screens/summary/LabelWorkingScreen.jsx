@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useLineActions } from '../../components/lines/use-line-actions';
 import { PeriodLinesLoader } from '../../components/periods/PeriodLinesLoader';
 import { ContributionRow } from '../../components/summary/ContributionRow';
@@ -10,7 +10,6 @@ import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { Hint } from '../../components/ui/Hint';
-import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { usePeriod } from '../../contexts/RecordsContext';
 import { useRoundSummary } from '../../contexts/use-period-summary';
 import { getLabel } from '../../lib/bas-labels';
@@ -79,8 +78,6 @@ export function LabelWorkingScreen({ navigation, route }) {
   const { periodId, code, statementRange } = route.params;
   const period = usePeriod(periodId);
   const label = getLabel(code);
-  // The header responds first, and the pass over the period's lines follows in the next frame.
-  const hasPainted = useDeferredValue(true, false);
   // 5B is the only label of its section that comes from lines.
   const isFromInstalmentForm = label.section === 'instalments' && code !== '5B';
 
@@ -99,21 +96,12 @@ export function LabelWorkingScreen({ navigation, route }) {
       title={`${code} · ${label.name}`}
       footer={footer}
     >
-      {hasPainted ? (
-        <PeriodLinesLoader
-          periodId={periodId}
-          renderLines={lines => (
-            <LabelWorking
-              period={period}
-              lines={lines}
-              code={code}
-              statementRange={statementRange}
-            />
-          )}
-        />
-      ) : (
-        <SkeletonRows />
-      )}
+      <PeriodLinesLoader
+        periodId={periodId}
+        renderLines={lines => (
+          <LabelWorking period={period} lines={lines} code={code} statementRange={statementRange} />
+        )}
+      />
     </PeriodScreen>
   );
 }

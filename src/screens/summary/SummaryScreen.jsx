@@ -11,6 +11,7 @@ import { PeriodScreen } from '../../components/summary/PeriodScreen';
 import { ShareButton } from '../../components/summary/ShareButton';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { Hint } from '../../components/ui/Hint';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useBusiness, usePeriod } from '../../contexts/RecordsContext';
@@ -63,20 +64,25 @@ export function SummaryScreen({ navigation, route }) {
       <ScrollBody>
         <NetAmountCard period={period} summary={summary} />
         <FinalisedBanner period={period} />
-        <ChecksBanner period={period} />
-        {extensionNote && <Hint icon={CalendarClock}>{extensionNote}</Hint>}
-        {sections.map(section => (
-          <Fragment key={section.id}>
-            <LabelSection section={section} onOpenLabel={code => openLabel(code, section.range)} />
-            {section.id === 'gst' && salesWarning && (
-              <Hint icon={TriangleAlert} color="warning">
-                {salesWarning}
-              </Hint>
-            )}
-            {section.id === 'wages' && statementNote && <Hint>{statementNote}</Hint>}
-          </Fragment>
-        ))}
-        <DisclaimerCard />
+        <DeferredContent placeholder={null}>
+          <ChecksBanner period={period} />
+          {extensionNote && <Hint icon={CalendarClock}>{extensionNote}</Hint>}
+          {sections.map(section => (
+            <Fragment key={section.id}>
+              <LabelSection
+                section={section}
+                onOpenLabel={code => openLabel(code, section.range)}
+              />
+              {section.id === 'gst' && salesWarning && (
+                <Hint icon={TriangleAlert} color="warning">
+                  {salesWarning}
+                </Hint>
+              )}
+              {section.id === 'wages' && statementNote && <Hint>{statementNote}</Hint>}
+            </Fragment>
+          ))}
+          <DisclaimerCard />
+        </DeferredContent>
       </ScrollBody>
     </PeriodScreen>
   );
