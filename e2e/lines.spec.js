@@ -14,6 +14,7 @@ test.beforeEach(async ({ page }) => {
   await startFirstPeriod(page, { name: 'Wattle Lane Joinery' });
   await addTransaction(page, { received: '110' });
   await addTransaction(page, { received: '55' });
+  await page.getByLabel('1A Collected, $15.00').waitFor();
 });
 
 test('deletes a line with a swipe', async ({ page }) => {
