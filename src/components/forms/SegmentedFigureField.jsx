@@ -3,12 +3,16 @@ import { spacing } from '../../theme/tokens';
 import { FigureField } from './FigureField';
 import { SegmentedField } from './SegmentedField';
 
-/** A `FigureField` above the choice that qualifies it. `choice` has the props of a `SegmentedField`. */
-export function SegmentedFigureField({ choice, ...figureProps }) {
+/**
+ * A `FigureField`, any `children`, then the choice that qualifies the figure. `choice` has the props
+ * of a `SegmentedField`.
+ */
+export function SegmentedFigureField({ choice, children, ...figureProps }) {
   return (
     <View>
       <FigureField {...figureProps} />
       <View style={styles.choice}>
+        {children}
         <SegmentedField isLabelHidden {...choice} />
       </View>
     </View>
@@ -16,5 +20,5 @@ export function SegmentedFigureField({ choice, ...figureProps }) {
 }
 
 const styles = StyleSheet.create({
-  choice: { paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
+  choice: { gap: spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
 });

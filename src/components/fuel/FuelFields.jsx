@@ -10,6 +10,7 @@ import { SelectField } from '../forms/SelectField';
 import { DecimalField } from '../forms/TextField';
 import { RowCard } from '../ui/Card';
 import { Hint } from '../ui/Hint';
+import { LitreInterpretations } from './LitreInterpretations';
 
 const FUEL_TYPE_CHOICE = {
   name: 'fuelType',
@@ -33,7 +34,9 @@ export function FuelFields({ period, isTableMissing, autoFocus }) {
           unit="L"
           choice={FUEL_TYPE_CHOICE}
           autoFocus={autoFocus}
-        />
+        >
+          <LitreInterpretations />
+        </SegmentedFigureField>
       </RowCard>
       <View style={styles.fuelUse}>
         <SelectField

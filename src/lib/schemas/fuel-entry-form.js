@@ -1,21 +1,32 @@
 import { z } from 'zod/v3';
+import { formatNumber } from '../decimal';
+import { listLitreInterpretations } from '../fuel/ambiguous-litres';
 import { findFuelRate } from '../tax/fuel';
 import { findLookupDate } from '../tax/lookup-date';
 import { createDecimalSchema, dateSchema } from './field-schemas';
+import { MAX_LITRES } from './line-fields';
 
 /** A rate above zero and below this is a rate or a pump price that was typed in dollars. */
 const MIN_CENTS_PER_LITRE = 3;
 
-export const litresSchema = createDecimalSchema({
+const litreCountSchema = createDecimalSchema({
   decimalPlaces: 3,
-  maxValue: 1_000_000,
+  maxValue: MAX_LITRES,
   messages: {
     empty: 'Enter the litres',
     invalid: 'Enter the litres as a number, like 62.45',
     negative: 'Enter the litres without a minus sign',
-    tooLarge: 'The most you can enter is 1,000,000 litres',
+    tooLarge: `The most you can enter is ${formatNumber(MAX_LITRES)} litres`,
   },
 });
+
+export const litresSchema = z
+  .string()
+  .refine(
+    text => listLitreInterpretations(text).length === 0,
+    'That comma could mean thousands or a decimal point. Choose below.',
+  )
+  .pipe(litreCountSchema);
 
 export const fuelRateSchema = createDecimalSchema({
   decimalPlaces: 3,

@@ -5,9 +5,9 @@ import { MAX_AMOUNT_CENTS } from '../money';
 
 export const REVIEW_REASONS = ['category', 'receiptGst', 'fees', 'invoiceDate'];
 export const MAX_DESCRIPTION_LENGTH = 120;
+export const MAX_LITRES = 1_000_000;
 
 const MAX_TEXT_LENGTH = 500;
-const MAX_LITRES = 1_000_000;
 
 const validDates = new Set();
 

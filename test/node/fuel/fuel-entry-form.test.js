@@ -23,6 +23,9 @@ describe('createFuelEntryFormSchema', () => {
   test.each([
     ['62.455', 62.455],
     ['62,45', 62.45],
+    ['0,125', 0.125],
+    ['1234,567', 1234.567],
+    ['12,345.6', 12_345.6],
     ['1,000,000', 1_000_000],
   ])('reads "%s" litres', (litres, expectedLitres) => {
     expect(parseForm({ litres }).values.litres).toBe(expectedLitres);
@@ -31,6 +34,7 @@ describe('createFuelEntryFormSchema', () => {
   test.each([
     ['', 'Enter the litres'],
     ['-5', 'Enter the litres without a minus sign'],
+    ['12,345', 'That comma could mean thousands or a decimal point. Choose below.'],
     ['1.2345', 'Use at most 3 decimal places'],
     ['1000000.001', 'The most you can enter is 1,000,000 litres'],
   ])('refuses "%s" litres', (litres, expectedMessage) => {

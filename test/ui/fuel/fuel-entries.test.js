@@ -17,6 +17,18 @@ test('shows the working of the credit as it is typed', async () => {
   expect(screen.getByLabelText(/325 L × 53\.7c\/L, \$174\.53$/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['12345 L', /\$6,629\.27$/],
+  ['12.345 L', /\$6\.63$/],
+])('reads "12,345" litres as %s once that is chosen', async (choice, expectedResult) => {
+  await fillFuelEntry('2026-10-09');
+  await enterText('Litres', '12,345');
+
+  await pressButton(choice);
+
+  expect(screen.getByLabelText(expectedResult)).toBeOnTheScreen();
+});
+
 test('asks for the fuel use of the first entry', async () => {
   await renderWorkspace({ tab: 'Fuel' });
   await pressButton('Add');

@@ -1,0 +1,10 @@
+const AMBIGUOUS_LITRES = /^([1-9]\d{0,2}),(\d{3})$/;
+
+/**
+ * Litres have up to three decimals and some keypads have only a comma, so `12,345` is either
+ * `12345` or `12.345`. Returns both texts in that order, or none when `text` is not ambiguous.
+ */
+export function listLitreInterpretations(text) {
+  const match = AMBIGUOUS_LITRES.exec(text.trim());
+  return match ? [`${match[1]}${match[2]}`, `${match[1]}.${match[2]}`] : [];
+}
