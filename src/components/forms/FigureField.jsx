@@ -13,7 +13,7 @@ const RESERVED_WIDTH = 104;
 
 /** A form's main number in large type, as a row of a `RowCard`. It is money unless it has a `unit`. */
 export function FigureField({ name, label, hint, unit, nextFieldName, autoFocus = false }) {
-  const { inputProps, error } = useTextField({ name, label, nextFieldName });
+  const { inputProps, error } = useTextField({ name, label, inputMode: 'decimal', nextFieldName });
   const { value, readOnly, onChangeText } = inputProps;
   const inputWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const { fontSize } = fitAmountFont(`$${value}`, typography.figure.fontSize, inputWidth);
@@ -36,7 +36,6 @@ export function FigureField({ name, label, hint, unit, nextFieldName, autoFocus 
         <AppTextInput
           accessibilityHint={error?.message ?? hint}
           autoFocus={autoFocus}
-          inputMode="decimal"
           placeholder={unit ? '0' : '0.00'}
           {...inputProps}
           {...figureProps}

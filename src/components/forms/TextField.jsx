@@ -12,8 +12,17 @@ function Affix({ text }) {
 }
 
 /** Props that are not named here go to the TextInput. */
-export function TextField({ name, label, hint, prefix, suffix, nextFieldName, ...textInputProps }) {
-  const { inputProps, isFocused, error } = useTextField({ name, label, nextFieldName });
+export function TextField({
+  name,
+  label,
+  hint,
+  prefix,
+  suffix,
+  inputMode,
+  nextFieldName,
+  ...textInputProps
+}) {
+  const { inputProps, isFocused, error } = useTextField({ name, label, inputMode, nextFieldName });
   return (
     <Field label={label} hint={hint} error={error}>
       <FieldOutline isFocused={isFocused} hasError={Boolean(error)}>

@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { removeStaleSeparators } from '../../lib/money';
 import { useFormBody } from './FormBody';
 
 /** Binds a TextInput to the field `name`. Its return key is Next with `nextFieldName`, else Done. */
-export function useTextField({ name, label, nextFieldName }) {
+export function useTextField({ name, label, inputMode, nextFieldName }) {
   const { setFocus } = useFormContext();
   const { field, fieldState } = useController({ name });
   const { isReadOnly } = useFormBody();
   const [isFocused, setIsFocused] = useState(false);
+
+  function changeText(text) {
+    field.onChange(inputMode === 'decimal' ? removeStaleSeparators(field.value, text) : text);
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -29,7 +34,8 @@ export function useTextField({ name, label, nextFieldName }) {
     'aria-label': label,
     value: field.value,
     readOnly: isReadOnly,
-    onChangeText: field.onChange,
+    inputMode,
+    onChangeText: changeText,
     onFocus: () => setIsFocused(true),
     onBlur: handleBlur,
     ...returnKeyProps,

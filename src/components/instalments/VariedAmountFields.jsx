@@ -1,7 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useFormContext } from 'react-hook-form';
 import { useBusinessPeriods } from '../../contexts/RecordsContext';
-import { formatCents, formatDollars, formatPlainAmount } from '../../lib/money';
+import { formatCents, formatDollars, formatFieldAmount } from '../../lib/money';
 import { getQuarterNumber } from '../../lib/period-dates';
 import { amountSchema, parseOrNull } from '../../lib/schemas/field-schemas';
 import { suggestVariedAmount, sumEarlierInstalments } from '../../lib/tax/instalments';
@@ -16,7 +16,7 @@ function VariedAmountSuggestion(inputs) {
   const yearPercent = 25 * getQuarterNumber(inputs.endDate);
 
   function applySuggestion() {
-    setValue('variedAmount', formatPlainAmount(suggestedCents), {
+    setValue('variedAmount', formatFieldAmount(suggestedCents), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -49,7 +49,7 @@ export function VariedAmountFields({ period, values }) {
         name="instalmentsSoFar"
         label="Instalments so far this year"
         hint={`Tallyroo has ${formatCents(earlierCents)} since 1 July, after credits. Change it if some earlier quarters aren’t in the app.`}
-        placeholder={formatPlainAmount(earlierCents)}
+        placeholder={formatFieldAmount(earlierCents)}
         nextFieldName="variedAmount"
       />
       {estimatedAnnualTax !== null && instalmentsSoFar !== null && !isReadOnly && (

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { formatPlainAmount } from '../../lib/money';
+import { formatFieldAmount } from '../../lib/money';
 import { canHaveStudyLoan } from '../../lib/tax/payee-rules';
 import { spacing } from '../../theme/tokens';
 import { MoreOptions } from '../forms/MoreOptions';
@@ -50,7 +50,7 @@ export function WithholdingOptions({ preview }) {
           <MoneyField
             name="withheldOverride"
             label="Tax withheld"
-            placeholder={formatPlainAmount(tableCents)}
+            placeholder={formatFieldAmount(tableCents)}
             hint="Leave empty unless the payslip differs."
           />
         )}

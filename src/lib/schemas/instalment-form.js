@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { formatPlainAmount } from '../money';
+import { formatFieldAmount } from '../money';
 import { NO_INSTALMENT } from '../tax/instalments';
 import {
   createAmountSchema,
@@ -65,11 +65,11 @@ export function toInstalmentFormValues(period) {
   return {
     instalmentMethod: period.instalmentMethod === 'none' ? 'amount' : period.instalmentMethod,
     isVaried: period.variedAmount !== null || period.variedRate !== null,
-    notionalAmount: formatPlainAmount(period.notionalAmount),
-    estimatedAnnualTax: formatPlainAmount(period.estimatedAnnualTax),
-    instalmentsSoFar: formatPlainAmount(period.instalmentsSoFar),
-    variedAmount: formatPlainAmount(period.variedAmount),
-    instalmentIncome: formatPlainAmount(period.instalmentIncome),
+    notionalAmount: formatFieldAmount(period.notionalAmount),
+    estimatedAnnualTax: formatFieldAmount(period.estimatedAnnualTax),
+    instalmentsSoFar: formatFieldAmount(period.instalmentsSoFar),
+    variedAmount: formatFieldAmount(period.variedAmount),
+    instalmentIncome: formatFieldAmount(period.instalmentIncome),
     instalmentRate: String(period.instalmentRate ?? ''),
     variedRate: String(period.variedRate ?? ''),
     variationReason: period.variationReason ?? '',

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { formatPlainAmount } from '../money';
+import { formatFieldAmount } from '../money';
 import { amountSchema, dateSchema, descriptionSchema } from './field-schemas';
 
 export const manualEntryFormSchema = z.object({
@@ -10,5 +10,5 @@ export const manualEntryFormSchema = z.object({
 });
 
 export function toManualEntryFormValues({ label, amount = null, description = '', date }) {
-  return { label, amount: formatPlainAmount(amount), description, date };
+  return { label, amount: formatFieldAmount(amount), description, date };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { formatPlainAmount } from '../money';
+import { formatFieldAmount } from '../money';
 import { applyPayeeRules, isTableMissing } from '../tax/payee-rules';
 import { createAmountSchema, dateSchema, optionalAmountSchema } from './field-schemas';
 
@@ -63,11 +63,11 @@ export function toPayRunFormValues({
   return {
     employeeLabel,
     frequency,
-    gross: formatPlainAmount(gross),
+    gross: formatFieldAmount(gross),
     taxFreeThreshold,
     payeeType,
     hasStudyLoan,
-    withheldOverride: formatPlainAmount(withheldOverride),
+    withheldOverride: formatFieldAmount(withheldOverride),
     date,
   };
 }

@@ -3,7 +3,7 @@
 // an imported row whose GST awaits review.
 import { findCategory } from '../categories';
 import { categoriseRow, getDirection } from '../import/categorise';
-import { formatPlainAmount } from '../money';
+import { formatFieldAmount } from '../money';
 
 const NEW_TRANSACTION = {
   kind: 'sale',
@@ -33,7 +33,7 @@ export function toTransactionFormValues(fields) {
   const wasGstUnknown = isGstUnderReview(transaction);
   return {
     kind: transaction.kind,
-    amount: formatPlainAmount(transaction.amount),
+    amount: formatFieldAmount(transaction.amount),
     includesGst: transaction.includesGst,
     description: transaction.description,
     categoryId: category?.id ?? null,
@@ -42,7 +42,7 @@ export function toTransactionFormValues(fields) {
     businessUsePercent: String(transaction.businessUsePercent),
     businessDistance: '',
     totalDistance: '',
-    receiptGst: wasGstUnknown ? '' : formatPlainAmount(invoiceGstCents),
+    receiptGst: wasGstUnknown ? '' : formatFieldAmount(invoiceGstCents),
     hasFullGst: Boolean(category?.needsReceiptGst) && !wasGstUnknown && invoiceGstCents === null,
     refundType: transaction.refundType ?? 'none',
     isInvoiceDateConfirmed: false,

@@ -2,10 +2,12 @@ import fc from 'fast-check';
 import {
   formatCents,
   formatDollars,
+  formatFieldAmount,
   formatPlainAmount,
   formatSignedCents,
   MAX_AMOUNT_CENTS,
   parseAmount,
+  removeStaleSeparators,
 } from '../../../src/lib/money';
 
 test.each([
@@ -47,14 +49,17 @@ test.each([
   expect(parseAmount(text)).toBeNull();
 });
 
-test.each([formatCents, formatPlainAmount])('parses any amount written by %p', formatAmount => {
-  fc.assert(
-    fc.property(fc.integer({ min: 0, max: MAX_AMOUNT_CENTS }), cents => {
-      expect(parseAmount(formatAmount(cents))).toBe(cents);
-    }),
-    { seed: 1 },
-  );
-});
+test.each([formatCents, formatFieldAmount, formatPlainAmount])(
+  'parses any amount written by %p',
+  formatAmount => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: MAX_AMOUNT_CENTS }), cents => {
+        expect(parseAmount(formatAmount(cents))).toBe(cents);
+      }),
+      { seed: 1 },
+    );
+  },
+);
 
 test.each([
   [formatCents, 1250_05, '$1,250.05'],
@@ -65,6 +70,18 @@ test.each([
   [formatSignedCents, 0, '$0.00'],
   [formatPlainAmount, -1250_00, '-1250.00'],
   [formatPlainAmount, null, ''],
+  [formatFieldAmount, 1450_00, '1,450.00'],
+  [formatFieldAmount, null, ''],
 ])('%p formats %p as "%s"', (formatAmount, cents, expectedText) => {
   expect(formatAmount(cents)).toBe(expectedText);
+});
+
+test.each([
+  ['1,450.00', '1,450.0', '1450.0'],
+  ['1,450.00', '1,4500.00', '14500.00'],
+  ['1,234,567.00', ',234,567.00', '234567.00'],
+  ['1,450.00', '12,50', '12,50'],
+  ['1,450', '1,450.', '1,450.'],
+])('an edit from "%s" to "%s" leaves "%s" in the field', (previousText, text, expectedText) => {
+  expect(removeStaleSeparators(previousText, text)).toBe(expectedText);
 });

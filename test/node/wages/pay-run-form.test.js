@@ -107,7 +107,7 @@ test('toPrefilledValues drops the override and the date of the last pay', () => 
   expect(toPrefilledValues(buildPayRun({ gross: 1282_00, withheldOverride: 280_00 }))).toEqual({
     employeeLabel: 'Cabinetmaker',
     frequency: 'weekly',
-    gross: '1282.00',
+    gross: '1,282.00',
     taxFreeThreshold: true,
     payeeType: 'resident',
     hasStudyLoan: false,

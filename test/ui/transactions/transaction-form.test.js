@@ -159,3 +159,20 @@ test('closes the form before the fees of a payout are entered', async () => {
 
   expect(screen.queryByText('Edit transaction', { includeHiddenElements: true })).toBeNull();
 });
+
+describe('a stored amount of $1,450', () => {
+  beforeEach(async () => {
+    await renderWorkspace({ period: { transactions: [buildSale({ amount: 1450_00 })] } });
+    await pressButton(/Kitchen shelves/);
+  });
+
+  test('opens with a thousands separator', () => {
+    expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('1,450.00');
+  });
+
+  test('loses the separator when a digit is deleted', async () => {
+    await enterText('Amount received', '1,45.00');
+
+    expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('145.00');
+  });
+});
