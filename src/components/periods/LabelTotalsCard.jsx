@@ -11,6 +11,8 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { LabelHelpSheet } from './LabelHelpSheet';
 
+export const UNKNOWN_AMOUNT_TEXT = 'Not known';
+
 function TotalsCard({ totals, extraStats }) {
   if (totals.length + extraStats.length === 1) {
     const [{ code, name, value }] = totals;
@@ -33,13 +35,17 @@ function TotalsCard({ totals, extraStats }) {
 
 /**
  * A section's running totals, in cents, for the money labels `codes`. A tap explains each label.
- * `extraStats` are `{ label, value }` figures that are not on the BAS.
+ * Those in `unknownCodes` show no amount. `extraStats` are `{ label, value }` figures that are not
+ * on the BAS.
  */
-export function LabelTotalsCard({ period, codes, extraStats = [] }) {
+export function LabelTotalsCard({ period, codes, unknownCodes = [], extraStats = [] }) {
   const navigation = useNavigation();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const { labels } = summariseTotals(period, period.lineTotals, { roundSummary: false });
-  const totals = codes.map(code => ({ ...getLabel(code), value: formatCents(labels[code]) }));
+  const totals = codes.map(code => ({
+    ...getLabel(code),
+    value: unknownCodes.includes(code) ? UNKNOWN_AMOUNT_TEXT : formatCents(labels[code]),
+  }));
   const openHelp = () => setIsHelpOpen(true);
 
   function openWorking(code) {

@@ -89,10 +89,8 @@ export function InstalmentFormScreen({ route }) {
             <VariedAmountFields period={period} values={values} />
           )}
           <SelectField {...getLabelFieldProps('T4')} options={REASON_OPTIONS} />
+          <Hint>The ATO can charge interest if you vary to less than 85% of your real tax.</Hint>
         </>
-      )}
-      {isVaried && (
-        <Hint>The ATO can charge interest if you vary to less than 85% of your real tax.</Hint>
       )}
     </FormScreen>
   );

@@ -76,6 +76,13 @@ test('confirms an instalment that was carried forward', async () => {
   });
 });
 
+test('shows neither 5A nor T11 as zero while the income is missing', async () => {
+  await renderSection({ period: { instalmentMethod: 'rate', instalmentRate: 5 } });
+
+  expect(screen.getAllByText('Not known')).toHaveLength(2);
+  expect(screen.queryByText('$0.00')).toBeNull();
+});
+
 test('removes an instalment', async () => {
   const app = await renderSection({ period: AMOUNT_INSTALMENT });
 
