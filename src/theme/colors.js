@@ -10,6 +10,7 @@ const brandColors = {
 export const lightColors = {
   ...brandColors,
   background: '#F7F9FF',
+  transparentBackground: '#F7F9FF00',
   surface: '#FFFFFF',
   inset: '#EEF1F8',
   divider: '#E6EAF3',
@@ -38,6 +39,7 @@ export const lightColors = {
 export const darkColors = {
   ...brandColors,
   background: '#0D1020',
+  transparentBackground: '#0D102000',
   surface: '#171B2C',
   inset: '#20253A',
   divider: '#262C43',

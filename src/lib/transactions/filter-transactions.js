@@ -5,6 +5,7 @@ import { normaliseName } from '../text';
 /** An optional filter is offered only while it has a match. */
 const FILTERS = [
   { id: 'all', name: 'All', isMatch: () => true },
+  { id: 'review', name: 'To review', isOptional: true, isMatch: line => line.needsReview },
   {
     id: 'sales',
     name: 'Sales',
@@ -15,7 +16,6 @@ const FILTERS = [
     name: 'Purchases',
     isMatch: line => line.kind === 'purchase' && line.gstStatus !== 'excluded',
   },
-  { id: 'review', name: 'To review', isOptional: true, isMatch: line => line.needsReview },
   {
     id: 'excluded',
     name: 'Not on BAS',
