@@ -1,7 +1,9 @@
-import { useWatch } from 'react-hook-form';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useRateTable } from '../../contexts/ServicesContext';
 import { previewPay } from '../../lib/wages/pay-preview';
 import { DateField } from '../forms/DateField';
+import { Banner } from '../ui/Banner';
 import { GrossPayCard } from '../wages/GrossPayCard';
 import { WithholdingOptions } from '../wages/WithholdingOptions';
 import { WithholdingScopeHint } from '../wages/WithholdingScopeHint';
@@ -9,8 +11,16 @@ import { formatResult, ResultCard } from './ResultCard';
 import { TableEndBanner } from './TableEndBanner';
 import { useLiveValidation } from './use-live-validation';
 
+function getResultTitle({ isEdited, isWithheldAboveGross }) {
+  if (isWithheldAboveGross) {
+    return 'Tax is more than the pay';
+  }
+  return isEdited ? 'Tax you entered' : 'Tax to withhold';
+}
+
 export function WithholdingCalculator() {
   const rateTable = useRateTable();
+  const { setValue } = useFormContext();
   const preview = previewPay(useWatch(), { rateTable });
   useLiveValidation('gross');
   useLiveValidation('withheldOverride');
@@ -18,7 +28,7 @@ export function WithholdingCalculator() {
   return (
     <>
       <ResultCard
-        title={preview.isEdited ? 'Tax you entered' : 'Tax to withhold'}
+        title={getResultTitle(preview)}
         cents={preview.withheldCents}
         stats={[
           { label: 'Before tax', value: formatResult(preview.grossCents) },
@@ -27,6 +37,15 @@ export function WithholdingCalculator() {
       />
       <TableEndBanner rates={rateTable.withholdingScales} />
       <GrossPayCard />
+      {preview.isWithheldAboveGross && (
+        <Banner
+          icon={TriangleAlert}
+          tone="warning"
+          message="The tax you entered is too high."
+          actionLabel="Clear it"
+          onPress={() => setValue('withheldOverride', '')}
+        />
+      )}
       <WithholdingOptions preview={preview} />
       <DateField name="date" label="Date paid" />
       <WithholdingScopeHint />

@@ -1,14 +1,17 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import SquareMinus from 'lucide-react-native/icons/square-minus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useCallback } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { formatDate } from '../../lib/dates';
+import { formatCount } from '../../lib/text';
 import { Field } from '../forms/Field';
 import { useChoiceField } from '../forms/use-choice-field';
 import { useErrorRefresh } from '../forms/use-error-refresh';
 import { AmountText } from '../ui/AmountText';
 import { Badge } from '../ui/Badge';
+import { Banner } from '../ui/Banner';
 import { RowCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -54,8 +57,9 @@ function PayDateRow({ date, status, withheldCents, onToggle }) {
 
 const MemoisedPayDateRow = memo(PayDateRow);
 
-/** A checkbox for each of `plannedDates`, from `previewRepeatedPay`. It edits `skippedDates`. */
-export function PayDatesField({ plannedDates }) {
+/** A checkbox for each date of `preview`, from `previewRepeatedPay`. It edits `skippedDates`. */
+export function PayDatesField({ preview }) {
+  const { plannedDates, otherDateCount } = preview;
   const { getValues, setValue } = useFormContext();
   const { fieldRef, error } = useChoiceField({ name: 'skippedDates' });
   useErrorRefresh('skippedDates');
@@ -77,6 +81,13 @@ export function PayDatesField({ plannedDates }) {
   return (
     <>
       <Field ref={fieldRef} label="Pay dates" hint={hint} error={error} />
+      {otherDateCount > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          tone="warning"
+          message={`This employee already has ${formatCount(otherDateCount, 'pay')} between these dates. Check that you aren’t adding any twice.`}
+        />
+      )}
       {plannedDates.length > 0 && (
         <RowCard>
           {plannedDates.map(plannedDate => (

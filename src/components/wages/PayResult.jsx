@@ -1,36 +1,30 @@
-import { StyleSheet, View } from 'react-native';
 import { formatCents } from '../../lib/money';
-import { spacing } from '../../theme/tokens';
 import { ResultLine } from '../lines/ResultLine';
 
-function describeWithheld({ isEdited, isDateRequired, isTableMissing }) {
-  if (isEdited) {
-    return 'Tax withheld, entered by you';
+function describeMissingInput({ grossCents, isEdited, isTableMissing }) {
+  if (grossCents === null) {
+    return 'Enter the gross pay to see the tax withheld';
   }
-  if (isTableMissing) {
-    return 'Enter the tax withheld below';
-  }
-  return isDateRequired ? 'Choose the date to see the tax withheld' : 'Tax withheld';
+  return isEdited || isTableMissing
+    ? 'Enter the tax withheld to see the take-home pay'
+    : 'Choose the date to see the tax withheld';
 }
 
 /** `preview` comes from `previewPay`. */
 export function PayResult({ preview }) {
-  const { withheldCents, takeHomeCents } = preview;
-  const hasResult = withheldCents !== null;
+  const { withheldCents, takeHomeCents, isEdited, isWithheldAboveGross } = preview;
+  if (isWithheldAboveGross) {
+    return <ResultLine tone="warning" message="The tax you entered is more than the pay" />;
+  }
+  if (withheldCents === null) {
+    return <ResultLine tone="neutral" message={describeMissingInput(preview)} />;
+  }
+  const title = isEdited ? 'Tax withheld, entered by you' : 'Tax withheld';
   return (
-    <View style={styles.results}>
-      <ResultLine
-        code="W2"
-        message={describeWithheld(preview)}
-        value={hasResult ? formatCents(withheldCents) : null}
-      />
-      {hasResult && (
-        <ResultLine tone="positive" message="Take-home pay" value={formatCents(takeHomeCents)} />
-      )}
-    </View>
+    <ResultLine
+      code="W2"
+      message={`${title}\nTake-home pay ${formatCents(takeHomeCents)}`}
+      value={formatCents(withheldCents)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  results: { gap: spacing.sm },
-});

@@ -3,11 +3,13 @@ import { applyPayeeRules, findTableDate, isTableMissing } from '../tax/payee-rul
 import { calculateWithholding, getWithheldCents } from '../tax/withholding';
 
 function splitPay(grossCents, withheldCents) {
-  const isValid = grossCents !== null && withheldCents !== null && withheldCents <= grossCents;
+  const isKnown = grossCents !== null && withheldCents !== null;
+  const isValid = isKnown && withheldCents <= grossCents;
   return {
     grossCents,
     withheldCents: isValid ? withheldCents : null,
     takeHomeCents: isValid ? grossCents - withheldCents : null,
+    isWithheldAboveGross: isKnown && !isValid,
   };
 }
 

@@ -41,13 +41,13 @@ export function FuelEntryFormScreen() {
       form={form}
       getNextFormValues={getNextFormValues}
       firstFieldName="litres"
+      result={<FuelResult preview={preview} />}
     >
       <FuelFields
         period={period}
         isTableMissing={preview.isTableMissing}
         autoFocus={entry.litres === undefined}
       />
-      <FuelResult preview={preview} />
       <Hint>To claim this fuel’s GST, also add it as a purchase.</Hint>
     </LineForm>
   );

@@ -49,6 +49,13 @@ export function ManualEntryFormScreen() {
   );
   const [code, amountText] = useWatch({ control: form.control, name: ['label', 'amount'] });
   const amountCents = parseOrNull(amountSchema, amountText);
+  const result = (
+    <ResultLine
+      code={code}
+      message={`Adds to ${getLabel(code).name}`}
+      value={amountCents === null ? null : formatCents(amountCents)}
+    />
+  );
 
   return (
     <LineForm
@@ -56,6 +63,7 @@ export function ManualEntryFormScreen() {
       form={form}
       getNextFormValues={getNextFormValues}
       firstFieldName="amount"
+      result={result}
     >
       <SelectField
         name="label"
@@ -72,11 +80,6 @@ export function ManualEntryFormScreen() {
         label="Date"
         period={period}
         hint={isMonthRequired ? MONTHLY_DATE_HINT : null}
-      />
-      <ResultLine
-        code={code}
-        message={`Adds to ${getLabel(code).name}`}
-        value={amountCents === null ? null : formatCents(amountCents)}
       />
     </LineForm>
   );

@@ -45,13 +45,13 @@ export function PayRunFormScreen() {
       form={form}
       getNextFormValues={toNextEmployeeValues}
       firstFieldName="employeeLabel"
+      result={<PayResult preview={preview} />}
     >
       <PayFields
         businessId={period.businessId}
         dateField={<DateField name="date" label="Date paid" period={period} />}
         getPrefill={hasInitialPay ? pickEmployeeLabel : toPrefilledValues}
         preview={preview}
-        result={<PayResult preview={preview} />}
       />
       <WithholdingScopeHint />
     </LineForm>

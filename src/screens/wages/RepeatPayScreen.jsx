@@ -5,8 +5,9 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { showUndoToast } from '../../components/ui/toasts';
 import { useDiscardGuard } from '../../components/ui/use-discard-guard';
+import { PayDatesField } from '../../components/wages/PayDatesField';
 import { PayFields } from '../../components/wages/PayFields';
-import { RepeatPayPreview } from '../../components/wages/RepeatPayPreview';
+import { RepeatPayResult } from '../../components/wages/RepeatPayResult';
 import { WithholdingScopeHint } from '../../components/wages/WithholdingScopeHint';
 import { usePeriod, useRepositories } from '../../contexts/RecordsContext';
 import { useRateTable } from '../../contexts/ServicesContext';
@@ -66,6 +67,7 @@ export function RepeatPayScreen({ route }) {
       saveLabel={preview.payCount > 0 ? `Save ${formatCount(preview.payCount, 'pay')}` : 'Save'}
       onSave={saveAndClose}
       secondarySave={{ label: 'Save, add another', onSave: saveAndReset }}
+      result={<RepeatPayResult preview={preview} />}
     >
       <PayFields
         businessId={period.businessId}
@@ -73,7 +75,7 @@ export function RepeatPayScreen({ route }) {
         getPrefill={lastPay => toContinuedPayValues(lastPay, period)}
         preview={previewPay(formValues, { period, rateTable })}
       />
-      <RepeatPayPreview preview={preview} />
+      <PayDatesField preview={preview} />
       <WithholdingScopeHint />
     </FormScreen>
   );

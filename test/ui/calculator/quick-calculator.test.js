@@ -94,6 +94,26 @@ test('withholds 47% from a resident with no TFN', async () => {
   expect(screen.getByLabelText('Take-home pay, $530.00')).toBeOnTheScreen();
 });
 
+describe('a gross pay below the typed tax', () => {
+  beforeEach(async () => {
+    await openCalculator('Withholding');
+    await enterText('Gross pay', '5000');
+    await pressButton('More options');
+    await enterText('Tax withheld', '1500');
+    await enterText('Gross pay', '1282');
+  });
+
+  test('says why there is no result', () => {
+    expect(screen.getByText('Tax is more than the pay')).toBeOnTheScreen();
+  });
+
+  test('returns to the tax table when the typed tax is cleared', async () => {
+    await pressButton('Clear it');
+
+    expect(screen.getByLabelText('$229.00')).toBeOnTheScreen();
+  });
+});
+
 test('offers the last rates when today is past the table', async () => {
   const services = createFakeServices({ now: new Date(2027, 7, 10, 12).getTime() });
   await openCalculator('Fuel', { services });

@@ -17,6 +17,12 @@ async function readPayRuns({ readStoredRecords }) {
   return periods[0].payRuns;
 }
 
+test('shows the totals before the pays are saved', async () => {
+  await fillWeeklyPay();
+
+  expect(screen.getByLabelText(/13 pays.*\$16,666\.00, \$2,977\.00$/s)).toBeOnTheScreen();
+});
+
 test('adds 13 weekly pays from one form', async () => {
   await fillWeeklyPay();
 
