@@ -4,6 +4,7 @@ import { CardList } from '../ui/CardList';
 import { PayeeGroupRow } from './PayeeGroupRow';
 import { QuickAnswers } from './QuickAnswers';
 import { useReview } from './review-context';
+import { useTapLock } from './use-tap-lock';
 
 function getItemKey(group) {
   return group.key;
@@ -14,14 +15,18 @@ export function PayeeGroupList(listProps) {
   const { groups, period } = useReview();
   const isDraft = period.status === 'draft';
   const sections = useMemo(() => listReviewSections(groups), [groups]);
+  // An answer moves the next payee's chips under the finger, where a double tap would answer it too.
+  const { isLocked, lockTaps } = useTapLock();
   const renderRow = useCallback(
     (group, { rowType }) => (
       <>
         <PayeeGroupRow group={group} />
-        {isDraft && rowType === 'question' && <QuickAnswers key={group.key} group={group} />}
+        {isDraft && rowType === 'question' && (
+          <QuickAnswers key={group.key} group={group} isDisabled={isLocked} onAnswer={lockTaps} />
+        )}
       </>
     ),
-    [isDraft],
+    [isDraft, isLocked, lockTaps],
   );
   return (
     <CardList sections={sections} renderRow={renderRow} getItemKey={getItemKey} {...listProps} />

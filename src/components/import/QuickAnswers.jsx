@@ -9,7 +9,7 @@ import { Chip } from '../ui/Pill';
 import { useAnswerActions } from './use-answer-actions';
 
 const PROMPT_BY_REASON = {
-  receiptGst: 'Some of this may have no GST. What do the receipts show?',
+  receiptGst: 'Some may have no GST. What do the receipts show?',
   fees: 'GST is due on the sale before fees. Were any taken out?',
 };
 
@@ -26,6 +26,7 @@ function listChips(reason, group, actions) {
           label: 'Charges full GST',
           onPress: () => sendAnswer({ type: 'fullGst', chargesFullGst: true }),
         },
+        { label: 'No GST', onPress: () => sendAnswer({ type: 'receiptGst', gstCents: 0 }) },
       ];
     case 'fees':
       return [
@@ -44,8 +45,8 @@ function listChips(reason, group, actions) {
 }
 
 /** The chips that answer the first question of `group`. */
-export function QuickAnswers({ group }) {
-  const actions = useAnswerActions({ groupKey: group.key }, group);
+export function QuickAnswers({ group, isDisabled, onAnswer }) {
+  const actions = useAnswerActions({ groupKey: group.key }, group, onAnswer);
   const { reason, label } = findGroupQuestion(group);
   const prompt = PROMPT_BY_REASON[reason];
   return (
@@ -58,7 +59,12 @@ export function QuickAnswers({ group }) {
       )}
       <View role="group" aria-label={`${group.payeeName}: ${label}`} style={styles.chips}>
         {listChips(reason, group, actions).map(chip => (
-          <Chip key={chip.label} accessibilityHint={`For ${group.payeeName}`} {...chip} />
+          <Chip
+            key={chip.label}
+            accessibilityHint={`For ${group.payeeName}`}
+            disabled={isDisabled}
+            {...chip}
+          />
         ))}
       </View>
       {actions.categorySheetProps && <CategorySheet {...actions.categorySheetProps} />}

@@ -6,15 +6,16 @@ import { useAnswerSubmit } from './review-context';
 
 /**
  * Returns the ways to answer for `selection`, whose rows are `group`. `categorySheetProps` is false
- * while the caller's `CategorySheet` is closed.
+ * while the caller's `CategorySheet` is closed. The optional `onAnswer` is called as one is sent.
  */
-export function useAnswerActions(selection, group) {
+export function useAnswerActions(selection, group, onAnswer) {
   const navigation = useNavigation();
   const submitAnswer = useAnswerSubmit(selection);
   const { runAction } = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function sendAnswer(answer) {
+    onAnswer?.();
     runAction(() => submitAnswer(answer));
   }
 

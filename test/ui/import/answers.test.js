@@ -14,6 +14,24 @@ describe('before the import', () => {
     expect(screen.getByText('0 of 1 categorised')).toBeOnTheScreen();
   });
 
+  test('answers only one payee for a double tap', async () => {
+    await renderImport(buildCsv(HARDWARE_ROW, '20/11/2026,NUMBAT TOOLS,-55.00'));
+
+    await pressButton('Equipment');
+    await pressButton('Equipment');
+
+    expect(screen.getByText('1 of 2 categorised')).toBeOnTheScreen();
+  });
+
+  test('completes a payment whose receipt shows no GST in one tap', async () => {
+    const { readStoredTransactions } = await renderImport(buildCsv(INSURANCE_ROW));
+
+    await pressButton('No GST');
+    await commitImport();
+
+    expect(await readStoredTransactions()).toMatchObject([{ gstCents: 0, needsReview: false }]);
+  });
+
   test('keeps the category of one row when the rest of its payee is categorised', async () => {
     const { readStoredTransactions } = await renderImport(TWO_PURCHASES);
     await pressButton(/^Boltwattle Hardware/);

@@ -33,3 +33,9 @@ export async function commitImport() {
   await pressButton(/^Import \d+ rows?$/);
   await screen.findByText(/^Imported \d+ rows?$/);
 }
+
+/** Presses a chip once it accepts taps again after the previous answer. */
+export async function pressChip(name) {
+  await screen.findByRole('button', { name, disabled: false });
+  await pressButton(name);
+}

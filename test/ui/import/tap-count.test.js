@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildQuarterStatement } from '../../fixtures/quarter-statement';
 import { pressButton } from '../../support/user-actions';
-import { chooseStatement, commitImport, renderImport } from './import-setup';
+import { chooseStatement, commitImport, pressChip, renderImport } from './import-setup';
 
 // Each test makes every tap that a user would, except the one on the file in the system picker.
 const UNKNOWN_PAYEE_CHIPS = ['Sales', 'Materials', 'Equipment', 'Private'];
@@ -10,7 +10,7 @@ const NEXT_QUARTER = { startDate: '2027-01-01', endDate: '2027-03-31' };
 async function importFirstQuarter() {
   const app = await renderImport(buildQuarterStatement(), { earlierPeriods: [NEXT_QUARTER] });
   for (const chipName of UNKNOWN_PAYEE_CHIPS) {
-    await pressButton(chipName);
+    await pressChip(chipName);
   }
   await commitImport();
   return app;
