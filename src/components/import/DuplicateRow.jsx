@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { SwitchRow } from '../ui/SwitchRow';
 import { useAction } from '../ui/use-action';
 import { BankRow, toBankRow } from './BankRow';
@@ -10,7 +12,9 @@ export function DuplicateRow({ transaction, hint, isIncluded }) {
   const target = { importKey: transaction.importKey };
   return (
     <>
-      <BankRow row={toBankRow(transaction)} />
+      <View style={styles.bankRow}>
+        <BankRow row={toBankRow(transaction)} />
+      </View>
       <SwitchRow
         label="Import anyway"
         hint={hint}
@@ -22,3 +26,7 @@ export function DuplicateRow({ transaction, hint, isIncluded }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bankRow: { marginBottom: -spacing.lg },
+});

@@ -19,7 +19,8 @@ export function InvoiceDateCard({ rowCount }) {
     <Card>
       <AppText variant="label">{`Were these invoiced in ${formatPeriodName(period)}?`}</AppText>
       <AppText variant="caption" color="secondaryText">
-        You report GST by invoice date. Open a payee to leave out rows that were invoiced earlier.
+        You report GST by invoice date. Open a payee to leave out rows that were invoiced earlier,
+        or that you’ve already entered.
       </AppText>
       <Button
         label={`Yes, confirm ${formatCount(rowCount, 'row')}`}

@@ -2,6 +2,7 @@ import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answe
 import { isFeeKey } from './import-keys';
 import { getGroupKey, getTransactionGroupKey, REMEMBERED_ANSWER_TYPES } from './import-rules';
 import { listPayeeGroups } from './payee-groups';
+import { findSuggestion } from './suggestions';
 
 function excludeKeys(transactions, importKeys) {
   return importKeys.size === 0
@@ -28,12 +29,20 @@ function setInclusion(plan, target, isIncluded) {
   return { ...plan, omittedKeys };
 }
 
+/** Omitted rows follow their group's category, but take no share of its fees or receipt GST. */
+function answerOmittedRows(plan, target, answer) {
+  const { transactions, omittedKeys } = plan;
+  if (omittedKeys.size === 0 || !REMEMBERED_ANSWER_TYPES.includes(answer.type)) {
+    return transactions;
+  }
+  const omitted = transactions.filter(({ importKey }) => omittedKeys.has(importKey));
+  return applyAnswer(plan, omitted, target, answer).transactions;
+}
+
 /** Returns the answered plan, with the new rules recorded under `source`, and those rules. */
 function recordAnswer(plan, target, answer, source) {
-  // Omitted rows follow their group's category, but take no share of its fees or receipt GST.
-  const isAboutPayee = REMEMBERED_ANSWER_TYPES.includes(answer.type);
-  const candidates = isAboutPayee ? plan.transactions : listIncluded(plan);
-  const { transactions, rules } = applyAnswer(plan, candidates, target, answer);
+  const { rules, ...result } = applyAnswer(plan, listIncluded(plan), target, answer);
+  const transactions = answerOmittedRows({ ...plan, ...result }, target, answer);
   const rulesByGroupKey = new Map(plan.rulesByGroupKey);
   const sourcesByGroupKey = new Map(plan.sourcesByGroupKey);
   rules.forEach(rule => {
@@ -115,14 +124,23 @@ export function isRowIncluded(plan, { importKey }) {
 }
 
 /**
- * Returns { inputs, importRules } for one `saveLines` call. Importing accepts the suggestions of
- * the imported rows, so they become rules too. A linked refund needs none: it follows its payee.
+ * Importing accepts a suggestion as a rule only when the payee's name gave it: a payment's own
+ * reference says nothing about the next payment. A linked refund needs no rule.
  */
+function shouldSaveRule({ rulesByGroupKey, sourcesByGroupKey, linkedRefundKeys }, groupKey) {
+  const source = sourcesByGroupKey.get(groupKey);
+  if (source !== 'suggestion' || linkedRefundKeys.has(groupKey)) {
+    return source === 'user';
+  }
+  const { payeeKey, direction, categoryId } = rulesByGroupKey.get(groupKey);
+  return findSuggestion(payeeKey, direction, payeeKey).categoryId === categoryId;
+}
+
+/** Returns { inputs, importRules } for one `saveLines` call. */
 export function buildImportChanges(plan) {
   const inputs = listIncluded(plan);
   const importRules = [...new Set(inputs.map(getTransactionGroupKey))]
-    .filter(key => plan.sourcesByGroupKey.get(key) !== 'rule' && !plan.linkedRefundKeys.has(key))
-    .map(key => plan.rulesByGroupKey.get(key))
-    .filter(Boolean);
+    .filter(groupKey => shouldSaveRule(plan, groupKey))
+    .map(groupKey => plan.rulesByGroupKey.get(groupKey));
   return { inputs, importRules };
 }

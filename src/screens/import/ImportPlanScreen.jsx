@@ -7,7 +7,6 @@ import { InvoiceDateCard } from '../../components/import/InvoiceDateCard';
 import { OmittedRowsBanner } from '../../components/import/OmittedRowsBanner';
 import { PayeeGroupList } from '../../components/import/PayeeGroupList';
 import { PlanProgressCard } from '../../components/import/PlanProgressCard';
-import { useReview } from '../../components/import/review-context';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -15,13 +14,11 @@ import { Hint } from '../../components/ui/Hint';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { describeRows } from '../../lib/import/import-text';
-import { formatPeriodName } from '../../lib/period-dates';
 import { formatCount } from '../../lib/text';
 
 /** The review of a statement before it is imported. `summary` is from `summariseImportPlan`. */
 export function ImportPlanScreen({ file, summary, isSaving, onChooseFile, onCommit }) {
   const navigation = useNavigation();
-  const { period } = useReview();
   const { balanceCheck, skippedRows } = file.statement;
   const hasRows = summary.rowCount > 0;
 
@@ -33,7 +30,7 @@ export function ImportPlanScreen({ file, summary, isSaving, onChooseFile, onComm
         <EmptyState
           icon={FileCheck}
           title="Nothing new to import"
-          message={`This file has no ${formatPeriodName(period)} rows to add.`}
+          message="This file has no rows to add to this period."
         />
       )}
       <OmittedRowsBanner summary={summary} skippedRows={skippedRows} />

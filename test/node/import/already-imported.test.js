@@ -109,3 +109,15 @@ describe('two accounts with an identical row', () => {
     expect(buildStoredLines(plan)).toEqual([]);
   });
 });
+
+test('an answer can be corrected while a row that is already imported lacks it', () => {
+  const row = buildRow('WOOLWORTHS', -110_00);
+
+  const plan = answerLargestGroup(
+    buildSecondPlan([row], [row, row]),
+    { type: 'receiptGst', gstCents: 0 },
+    { type: 'fullGst', chargesFullGst: true },
+  );
+
+  expect(buildStoredLines(plan)).toMatchObject([{ gstCents: 10_00 }]);
+});

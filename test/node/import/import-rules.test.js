@@ -98,3 +98,12 @@ test('deposits that name nobody are remembered as taxable sales', () => {
 
   expect(buildImportChanges(plan).importRules).toMatchObject([{ payeeKey: 'deposit' }]);
 });
+
+test('a suggestion from the reference of a payment does not become a rule for its payee', () => {
+  const plan = buildPlan([buildRow('Transfer To J Smith CommBank App Bunnings', -110_00)]);
+
+  expect(buildImportChanges(plan)).toMatchObject({
+    inputs: [{ categoryId: 'tradingStock' }],
+    importRules: [],
+  });
+});
