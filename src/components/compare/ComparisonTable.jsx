@@ -40,7 +40,7 @@ function HeadingRow({ periodNames, columnWidth }) {
   );
 }
 
-function LabelRow({ row, periodNames: [fromName, toName], columnWidth }) {
+function ComparisonRow({ row, periodNames: [fromName, toName], columnWidth }) {
   const { code, name, fromText, toText, changeText, isIncomplete } = row;
   const columnStyle = [styles.column, { width: columnWidth }];
   const spokenParts = [
@@ -94,7 +94,12 @@ export function ComparisonTable({ sections, periodNames }) {
     <RowSection key={id} title={title}>
       <HeadingRow periodNames={periodNames} columnWidth={columnWidth} />
       {rows.map(row => (
-        <LabelRow key={row.code} row={row} periodNames={periodNames} columnWidth={columnWidth} />
+        <ComparisonRow
+          key={row.code}
+          row={row}
+          periodNames={periodNames}
+          columnWidth={columnWidth}
+        />
       ))}
     </RowSection>
   ));
@@ -113,6 +118,6 @@ const styles = StyleSheet.create({
   heading: { textAlign: 'right' },
   label: { alignItems: 'center', flexBasis: 120, flexDirection: 'row', flexGrow: 1, gap: 10 },
   labelTexts: { flex: 1 },
-  columns: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
+  columns: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
   column: { alignItems: 'flex-end' },
 });

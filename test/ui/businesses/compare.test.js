@@ -27,6 +27,14 @@ test('compares the two newest periods', async () => {
   ).toBeOnTheScreen();
 });
 
+test('does not start on a period in progress', async () => {
+  const currentQuarter = { startDate: '2027-01-01', endDate: '2027-03-31' };
+
+  await renderCompare([SEPTEMBER_QUARTER, DECEMBER_QUARTER, currentQuarter]);
+
+  expect(screen.getByLabelText('$40 more to pay')).toBeOnTheScreen();
+});
+
 test('swaps the periods when one is chosen twice', async () => {
   const { readStoredRecords } = await renderCompare();
   const { periods } = await readStoredRecords();
