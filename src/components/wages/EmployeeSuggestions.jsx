@@ -19,9 +19,10 @@ export function EmployeeSuggestions({ businessId, getPrefill }) {
 
   function applyLastPay(lastPay) {
     const prefill = getPrefill(lastPay);
-    const gross = getValues('gross');
+    const { gross, withheldOverride } = getValues();
     const isGrossTyped = gross !== '' && gross !== lastPrefill.gross;
-    Object.entries(isGrossTyped ? { ...prefill, gross } : prefill).forEach(([name, value]) =>
+    const changes = isGrossTyped ? { ...prefill, gross, withheldOverride } : prefill;
+    Object.entries(changes).forEach(([name, value]) =>
       setValue(name, value, { shouldDirty: true, shouldValidate: true }),
     );
     setLastPrefill(prefill);

@@ -34,7 +34,7 @@ export const PAYEE_OPTIONS = [
   },
 ];
 
-export function getFrequencyLabel(frequency) {
+function getFrequencyLabel(frequency) {
   return FREQUENCY_OPTIONS.find(({ value }) => value === frequency).label;
 }
 

@@ -22,6 +22,7 @@ import {
   toManualEntryFormValues,
 } from '../../lib/schemas/manual-entry-form';
 
+const DATE_HINT = 'Use a date in this period, so that it counts on this BAS.';
 const MONTHLY_DATE_HINT =
   'You report withholding monthly, so add each month separately, with a date in that month.';
 
@@ -79,7 +80,7 @@ export function ManualEntryFormScreen() {
         name="date"
         label="Date"
         period={period}
-        hint={isMonthRequired ? MONTHLY_DATE_HINT : null}
+        hint={isMonthRequired ? MONTHLY_DATE_HINT : DATE_HINT}
       />
     </LineForm>
   );

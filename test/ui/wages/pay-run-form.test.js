@@ -109,13 +109,16 @@ test('prefills an earlier employee’s pay without its override', async () => {
   ]);
 });
 
-test('keeps a typed gross pay when an earlier employee is chosen', async () => {
+test('keeps the typed amounts when an earlier employee is chosen', async () => {
   await openNewPayRun({ period: { payRuns: [buildPayRun()] } });
   await enterText('Gross pay', '640');
+  await pressButton('More options');
+  await enterText('Tax withheld', '75');
 
   await pressButton('Use Cabinetmaker');
 
   expect(screen.getByLabelText('Gross pay')).toHaveDisplayValue('640');
+  expect(screen.getByLabelText('Tax withheld')).toHaveDisplayValue('75');
 });
 
 test('keeps only the date and frequency for the next employee', async () => {
