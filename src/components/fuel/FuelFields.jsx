@@ -1,22 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FUEL_TYPE_NAMES, FUEL_USES } from '../../lib/fuel/fuel-text';
+import { FUEL_USES } from '../../lib/fuel/fuel-text';
 import { spacing } from '../../theme/tokens';
-import { toOptions } from '../forms/choice-options';
 import { DateField } from '../forms/DateField';
-import { SegmentedFigureField } from '../forms/SegmentedFigureField';
 import { SelectField } from '../forms/SelectField';
 import { DecimalField } from '../forms/TextField';
-import { RowCard } from '../ui/Card';
 import { Hint } from '../ui/Hint';
-import { LitreInterpretations } from './LitreInterpretations';
+import { LitresCard } from './LitresCard';
 
-const FUEL_TYPE_CHOICE = {
-  name: 'fuelType',
-  label: 'Fuel type',
-  options: toOptions(FUEL_TYPE_NAMES),
-};
 const FUEL_USE_OPTIONS = Object.entries(FUEL_USES).map(([value, { name }]) => ({
   value,
   label: name,
@@ -27,17 +19,7 @@ export function FuelFields({ period, isTableMissing, autoFocus }) {
   const category = useWatch({ name: 'category' });
   return (
     <>
-      <RowCard>
-        <SegmentedFigureField
-          name="litres"
-          label="Litres"
-          unit="L"
-          choice={FUEL_TYPE_CHOICE}
-          autoFocus={autoFocus}
-        >
-          <LitreInterpretations />
-        </SegmentedFigureField>
-      </RowCard>
+      <LitresCard autoFocus={autoFocus} />
       <View style={styles.fuelUse}>
         <SelectField
           name="category"

@@ -19,11 +19,11 @@ export function PayResult({ preview }) {
   if (withheldCents === null) {
     return <ResultLine tone="neutral" message={describeMissingInput(preview)} />;
   }
-  const title = isEdited ? 'Tax withheld, entered by you' : 'Tax withheld';
+  const withheldText = isEdited ? 'Tax you entered' : 'Tax withheld';
   return (
     <ResultLine
       code="W2"
-      message={`${title}\nTake-home pay ${formatCents(takeHomeCents)}`}
+      message={`${withheldText}, leaving take-home pay of ${formatCents(takeHomeCents)}`}
       value={formatCents(withheldCents)}
     />
   );

@@ -1,4 +1,3 @@
-import { formatLabelName } from '../../lib/bas-labels';
 import { formatCents } from '../../lib/money';
 import { formatCount } from '../../lib/text';
 import { ResultLine } from '../lines/ResultLine';
@@ -9,11 +8,10 @@ export function RepeatPayResult({ preview }) {
   if (!totals) {
     return <ResultLine tone="neutral" message="Enter the pay and its dates to see the totals" />;
   }
-  const wagesText = `${formatLabelName('W1')} ${formatCents(totals.grossCents)}`;
   return (
     <ResultLine
       code="W2"
-      message={`Tax withheld from ${formatCount(payCount, 'pay')}\n${wagesText}`}
+      message={`Tax withheld from ${formatCount(payCount, 'pay')} totalling ${formatCents(totals.grossCents)}`}
       value={formatCents(totals.withheldCents)}
     />
   );

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { formatNumber } from '../decimal';
-import { listLitreInterpretations } from '../fuel/ambiguous-litres';
+import { AMBIGUOUS_LITRES_MESSAGE, listLitreInterpretations } from '../fuel/ambiguous-litres';
 import { findFuelRate } from '../tax/fuel';
 import { findLookupDate } from '../tax/lookup-date';
 import { createDecimalSchema, dateSchema } from './field-schemas';
@@ -22,10 +22,7 @@ const litreCountSchema = createDecimalSchema({
 
 export const litresSchema = z
   .string()
-  .refine(
-    text => listLitreInterpretations(text).length === 0,
-    'That comma could mean thousands or a decimal point. Choose below.',
-  )
+  .refine(text => listLitreInterpretations(text).length === 0, AMBIGUOUS_LITRES_MESSAGE)
   .pipe(litreCountSchema);
 
 export const fuelRateSchema = createDecimalSchema({

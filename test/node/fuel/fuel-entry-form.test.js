@@ -34,7 +34,7 @@ describe('createFuelEntryFormSchema', () => {
   test.each([
     ['', 'Enter the litres'],
     ['-5', 'Enter the litres without a minus sign'],
-    ['12,345', 'That comma could mean thousands or a decimal point. Choose below.'],
+    ['12,345', 'Thousands or a decimal? Choose one.'],
     ['1.2345', 'Use at most 3 decimal places'],
     ['1000000.001', 'The most you can enter is 1,000,000 litres'],
   ])('refuses "%s" litres', (litres, expectedMessage) => {

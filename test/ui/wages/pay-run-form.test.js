@@ -31,7 +31,7 @@ test('shows the take-home pay before a date is picked', async () => {
   await enterText('Gross pay', '1282');
 
   expect(screen.getByLabelText('Date paid, Choose')).toBeOnTheScreen();
-  expect(screen.getByText(/Take-home pay \$1,053\.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/take-home pay of \$1,053\.00/)).toBeOnTheScreen();
 });
 
 test('defaults the date to today when today is inside the period', async () => {
