@@ -1,5 +1,6 @@
 import { groupBy } from '../../arrays';
 import { normaliseName } from '../../text';
+import { listEmployeePays } from './employee-pays';
 import { createFinding } from './finding';
 import { formatLineCount, listLineGroups } from './line-groups';
 
@@ -55,9 +56,8 @@ function listDuplicateTransactions(transactions) {
 }
 
 function listDuplicatePayRuns(payRuns) {
-  return listRepeatedLines(
-    payRuns.filter(payRun => payRun.employeeLabel),
-    ({ date, gross, employeeLabel }) => `${date}|${gross}|${normaliseName(employeeLabel)}`,
+  return listEmployeePays(payRuns).flatMap(pays =>
+    listRepeatedLines(pays, ({ date, gross }) => `${date}|${gross}`),
   );
 }
 

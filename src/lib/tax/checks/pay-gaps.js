@@ -1,7 +1,6 @@
-import { groupBy } from '../../arrays';
 import { compareDates, countDaysBetween, formatDate } from '../../dates';
 import { isDateInRange } from '../../period-dates';
-import { normaliseName } from '../../text';
+import { listEmployeePays } from './employee-pays';
 import { createFinding } from './finding';
 
 /** `minPayCount` pays establish a pattern. A quarter with a gap has only two monthly pays. */
@@ -69,11 +68,7 @@ function createGapFinding(gaps) {
 
 /** Looks only between an employee's first and last pay, so starting or leaving is not a gap. */
 export function checkPayGaps({ period, payRuns }) {
-  const paysByEmployee = groupBy(
-    payRuns.filter(payRun => payRun.employeeLabel && isDateInRange(payRun.date, period)),
-    payRun => normaliseName(payRun.employeeLabel),
-  );
-  return [...paysByEmployee.values()]
+  return listEmployeePays(payRuns.filter(payRun => isDateInRange(payRun.date, period)))
     .filter(pays => pays.every(pay => pay.frequency === pays[0].frequency))
     .map(listGaps)
     .filter(gaps => gaps.length > 0)
