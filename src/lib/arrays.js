@@ -16,3 +16,11 @@ export function groupBy(items, getKey) {
 export function sumBy(items, getValue) {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+/** Compares items by identity and in order. */
+export function areArraysEqual(firstItems, secondItems) {
+  return (
+    firstItems.length === secondItems.length &&
+    firstItems.every((item, index) => item === secondItems[index])
+  );
+}

@@ -1,10 +1,12 @@
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { listReviewSections } from '../../lib/import/review-sections';
 import { CardList } from '../ui/CardList';
 import { PayeeGroupRow } from './PayeeGroupRow';
 import { QuickAnswers } from './QuickAnswers';
 import { useReview } from './review-context';
 import { useTapLock } from './use-tap-lock';
+
+const MemoisedPayeeGroupRow = memo(PayeeGroupRow);
 
 function getItemKey(group) {
   return group.key;
@@ -20,7 +22,7 @@ export function PayeeGroupList(listProps) {
   const renderRow = useCallback(
     (group, { rowType }) => (
       <>
-        <PayeeGroupRow group={group} />
+        <MemoisedPayeeGroupRow group={group} />
         {isDraft && rowType === 'question' && (
           <QuickAnswers key={group.key} group={group} isDisabled={isLocked} onAnswer={lockTaps} />
         )}

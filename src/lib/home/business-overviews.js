@@ -1,5 +1,5 @@
 import { normaliseAbn } from '../abn';
-import { groupBy } from '../arrays';
+import { areArraysEqual, groupBy } from '../arrays';
 import { compareDates } from '../dates';
 import { normaliseName } from '../text';
 import { compareStatements, findNextStatement } from './next-statement';
@@ -28,13 +28,6 @@ function buildOverview(business, periods, calendar) {
   };
 }
 
-function isOverviewCurrent(overview, periods) {
-  return (
-    overview?.periods.length === periods.length &&
-    overview.periods.every((period, index) => period === periods[index])
-  );
-}
-
 function compareOverviews(first, second) {
   return (
     compareStatements(first.nextStatement, second.nextStatement) ||
@@ -50,7 +43,8 @@ export function createOverviewSelector(calendar) {
   const overviewsByBusiness = new WeakMap();
 
   function getOverview(business, periods = []) {
-    if (!isOverviewCurrent(overviewsByBusiness.get(business), periods)) {
+    const overview = overviewsByBusiness.get(business);
+    if (!overview || !areArraysEqual(overview.periods, periods)) {
       overviewsByBusiness.set(business, buildOverview(business, periods, calendar));
     }
     return overviewsByBusiness.get(business);

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../arrays';
+import { areArraysEqual, groupBy, sumBy } from '../arrays';
 import { REVIEW_REASONS } from '../schemas/line-fields';
 import { getDirection } from './categorise';
 import { findSharedValue, getGroupKey, getTransactionGroupKey } from './import-rules';
@@ -10,6 +10,8 @@ const REASON_LABELS = {
   fees: 'Needs the fees taken out',
   invoiceDate: 'Invoiced in this period?',
 };
+
+const cacheByFirstTransaction = new WeakMap();
 
 function listQuestions(transactions) {
   const unanswered = transactions.filter(({ reviewReasons }) => reviewReasons.length > 0);
@@ -27,16 +29,14 @@ function getGroupStatus(questions) {
   return questions[0].reason === 'category' ? 'needsCategory' : 'needsAnswer';
 }
 
-function createGroup(key, transactions, { rulesByGroupKey, sourcesByGroupKey, omittedKeys }) {
+function createGroup(key, transactions, { rule, oppositeRule, source, omittedKeys }) {
   const included = omittedKeys?.size
     ? transactions.filter(({ importKey }) => !omittedKeys.has(importKey))
     : transactions;
   const displayed = included.length > 0 ? included : transactions;
   const { payeeKey } = transactions[0];
   const direction = getDirection(transactions[0]);
-  const oppositeKey = getGroupKey(direction === 'in' ? 'out' : 'in', payeeKey);
   const categoryId = findSharedValue(displayed, 'categoryId');
-  const rule = rulesByGroupKey.get(key);
   const followsRule = rule?.categoryId === categoryId;
   const questions = listQuestions(included);
   return {
@@ -47,21 +47,41 @@ function createGroup(key, transactions, { rulesByGroupKey, sourcesByGroupKey, om
     includedTransactions: included,
     totalCents: (direction === 'in' ? 1 : -1) * sumBy(displayed, ({ amount }) => amount),
     categoryId,
-    oppositeCategoryId: rulesByGroupKey.get(oppositeKey)?.categoryId ?? null,
+    oppositeCategoryId: oppositeRule?.categoryId ?? null,
     businessUsePercent: findSharedValue(displayed, 'businessUsePercent'),
-    source: (followsRule && sourcesByGroupKey?.get(key)) || null,
+    source: (followsRule && source) || null,
     questions,
     status: included.length > 0 ? getGroupStatus(questions) : 'omitted',
   };
 }
 
+function loadGroup(key, transactions, { rulesByGroupKey, sourcesByGroupKey, omittedKeys }) {
+  const firstTransaction = transactions[0];
+  const oppositeDirection = getDirection(firstTransaction) === 'in' ? 'out' : 'in';
+  const groupChoices = {
+    rule: rulesByGroupKey.get(key),
+    oppositeRule: rulesByGroupKey.get(getGroupKey(oppositeDirection, firstTransaction.payeeKey)),
+    source: sourcesByGroupKey?.get(key),
+    omittedKeys,
+  };
+  const inputs = Object.values(groupChoices).concat(transactions);
+  const cacheEntry = cacheByFirstTransaction.get(firstTransaction);
+  if (cacheEntry && areArraysEqual(cacheEntry.inputs, inputs)) {
+    return cacheEntry.group;
+  }
+  const group = createGroup(key, transactions, groupChoices);
+  cacheByFirstTransaction.set(firstTransaction, { inputs, group });
+  return group;
+}
+
 /**
  * Groups `transactions` by payee and direction, largest total first. A group's `categoryId` and
  * `businessUsePercent` are null when its rows differ. `totalCents` is negative for money out.
+ * A group keeps its identity until its rows or its `choices` change.
  */
 export function listPayeeGroups(transactions, choices) {
   return [...groupBy(transactions, getTransactionGroupKey)]
-    .map(([key, groupTransactions]) => createGroup(key, groupTransactions, choices))
+    .map(([key, groupTransactions]) => loadGroup(key, groupTransactions, choices))
     .sort((first, second) => Math.abs(second.totalCents) - Math.abs(first.totalCents));
 }
 
@@ -72,5 +92,5 @@ export function narrowGroup(group, importKey) {
     return undefined;
   }
   const omittedKeys = new Set(group.includedTransactions.includes(transaction) ? [] : [importKey]);
-  return createGroup(group.key, [transaction], { rulesByGroupKey: new Map(), omittedKeys });
+  return createGroup(group.key, [transaction], { omittedKeys });
 }
