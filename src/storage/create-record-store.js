@@ -53,12 +53,16 @@ export function createRecordStore(storage) {
     await refreshState(collections);
   }
 
+  function readStoredCollection(period, lineType) {
+    const collection = getLineCollection(lineType, period);
+    cachedLineCollections.add(collection);
+    return storage.getAll(collection);
+  }
+
   async function readStoredLines(period) {
     const lines = {};
     for (const lineType of LINE_TYPES) {
-      const collection = getLineCollection(lineType, period);
-      cachedLineCollections.add(collection);
-      lines[lineType] = await storage.getAll(collection);
+      lines[lineType] = await readStoredCollection(period, lineType);
     }
     return lines;
   }
@@ -108,6 +112,7 @@ export function createRecordStore(storage) {
     updateState,
     refreshState,
     commitChanges,
+    readStoredCollection,
     readStoredLines,
     readLines,
     readPeriodRecords,

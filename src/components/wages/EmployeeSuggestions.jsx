@@ -14,7 +14,7 @@ export function EmployeeSuggestions({ businessId, getPrefill }) {
   const { getValues, setValue } = useFormContext();
   const [text, date] = useWatch({ name: ['employeeLabel', 'date'] });
   const [lastPrefill, setLastPrefill] = useState({ employeeLabel: text || null });
-  const { payRuns } = useRecentLines(businessId);
+  const payRuns = useRecentLines(businessId, 'payRuns');
   const employees = useMemo(() => listEmployees(payRuns), [payRuns]);
 
   function applyLastPay(lastPay) {

@@ -34,7 +34,7 @@ export function TransactionFormScreen() {
   const lineRoute = useLineRoute('transactions');
   const { period, line } = lineRoute;
   const { form, values, parseResult, applyChanges } = useTransactionForm(lineRoute);
-  const { transactions: recentTransactions } = useRecentLines(period.businessId);
+  const recentTransactions = useRecentLines(period.businessId, 'transactions');
   const { amountLabel, dateLabel, dateHint } = getBasisWording(values, period.gstBasis);
   const category = findCategory(values.categoryId);
 

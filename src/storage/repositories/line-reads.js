@@ -1,8 +1,10 @@
-import { groupBy } from '../../lib/arrays';
-import { compareDates } from '../../lib/dates';
+import { compareDates, sortByDate } from '../../lib/dates';
 
 const RECENT_PERIOD_COUNT = 4;
 const RECENT_LINE_COUNT = 1000;
+
+// Every line change replaces its period's record, so a cache keyed by that record is never stale.
+const latestLineCaches = { transactions: new WeakMap(), payRuns: new WeakMap() };
 
 export function readLines({ store }, periodId) {
   return store.readLines(periodId);
@@ -18,32 +20,26 @@ export async function loadLines({ store }, periodId) {
 }
 
 /** Of two lines with the same date, the one that was added later comes first. */
-function sortNewestFirst(lines) {
-  const linesByDate = groupBy(lines, line => line.date);
-  const dates = [...linesByDate.keys()].sort();
-  return [].concat(...dates.map(date => linesByDate.get(date))).reverse();
+async function readLatestLines(store, period, lineType) {
+  const linesByPeriod = latestLineCaches[lineType];
+  if (!linesByPeriod.has(period)) {
+    const lines = await store.readStoredCollection(period, lineType);
+    linesByPeriod.set(period, sortByDate(lines).slice(-RECENT_LINE_COUNT).reverse());
+  }
+  return linesByPeriod.get(period);
 }
 
-/** Returns up to `RECENT_LINE_COUNT` transactions and as many pay runs, newest first. */
-export async function readRecentLines({ store }, businessId) {
-  const periods = store
+/** Returns up to `RECENT_LINE_COUNT` lines, newest first. `lineType` is 'transactions' or 'payRuns'. */
+export async function readRecentLines({ store }, businessId, lineType) {
+  const usedPeriods = store
     .listPeriods(businessId)
+    .filter(period => period.lineTotals.lineCounts[lineType] > 0)
     .sort((first, second) => compareDates(second.startDate, first.startDate));
-
-  async function readLatestLines(lineType) {
-    const usedPeriods = periods.filter(period => period.lineTotals.lineCounts[lineType] > 0);
-    let latestLines = [];
-    for (const period of usedPeriods.slice(0, RECENT_PERIOD_COUNT)) {
-      if (latestLines.length < RECENT_LINE_COUNT) {
-        const lines = await store.readLines(period.id);
-        latestLines = latestLines.concat(sortNewestFirst(lines[lineType]));
-      }
+  let recentLines = [];
+  for (const period of usedPeriods.slice(0, RECENT_PERIOD_COUNT)) {
+    if (recentLines.length < RECENT_LINE_COUNT) {
+      recentLines = recentLines.concat(await readLatestLines(store, period, lineType));
     }
-    return latestLines.slice(0, RECENT_LINE_COUNT);
   }
-
-  return {
-    transactions: await readLatestLines('transactions'),
-    payRuns: await readLatestLines('payRuns'),
-  };
+  return recentLines.slice(0, RECENT_LINE_COUNT);
 }

@@ -57,6 +57,6 @@ describe('a period with 20,000 transactions', () => {
   });
 
   test('gives autocomplete at most 1,000 lines', async () => {
-    expect((await repositories.readRecentLines(seed.businessId)).transactions).toHaveLength(1000);
+    expect(await repositories.readRecentLines(seed.businessId, 'transactions')).toHaveLength(1000);
   });
 });
