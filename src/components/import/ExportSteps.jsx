@@ -1,7 +1,5 @@
 import { formatDate } from '../../lib/dates';
-import { ListRow } from '../ui/ListRow';
-import { RowSection } from '../ui/RowSection';
-import { Tile } from '../ui/Tile';
+import { StepSection } from '../ui/StepSection';
 
 export function ExportSteps({ period }) {
   const steps = [
@@ -12,16 +10,5 @@ export function ExportSteps({ period }) {
     },
     { title: 'Export or download as CSV', text: 'Save the file to this phone' },
   ];
-  return (
-    <RowSection title="Get the file from your bank">
-      {steps.map(({ title, text }, index) => (
-        <ListRow
-          key={title}
-          leading={<Tile text={String(index + 1)} />}
-          title={title}
-          subtitle={text}
-        />
-      ))}
-    </RowSection>
-  );
+  return <StepSection title="Get the file from your bank" steps={steps} />;
 }

@@ -1,8 +1,6 @@
 import { AppText } from '../ui/AppText';
 import { HeroCard } from '../ui/HeroCard';
-import { ListRow } from '../ui/ListRow';
-import { RowSection } from '../ui/RowSection';
-import { Tile } from '../ui/Tile';
+import { StepSection } from '../ui/StepSection';
 import { FIRST_BAS_STEPS } from './help-content';
 
 export function FirstBasHelp() {
@@ -14,16 +12,7 @@ export function FirstBasHelp() {
           You pay the difference, or get it back.
         </AppText>
       </HeroCard>
-      <RowSection title="Step by step">
-        {FIRST_BAS_STEPS.map(({ title, text }, index) => (
-          <ListRow
-            key={title}
-            leading={<Tile text={String(index + 1)} />}
-            title={title}
-            subtitle={text}
-          />
-        ))}
-      </RowSection>
+      <StepSection title="Step by step" steps={FIRST_BAS_STEPS} />
     </>
   );
 }
