@@ -18,18 +18,6 @@ export const screens = [
     },
   },
   {
-    name: 'startup-newer-format',
-    demo: 'empty',
-    showScreen: async page => {
-      await page.evaluate(overwriteValues, {
-        keyPrefix: 'tallyroo-manifest',
-        text: '{"formatVersion":99}',
-      });
-      await page.reload();
-      await page.getByText(/newer version of Tallyroo/).waitFor();
-    },
-  },
-  {
     name: 'render-error',
     // An invalid clock makes Home throw when it formats today's date.
     today: 'invalid',

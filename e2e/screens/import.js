@@ -91,7 +91,9 @@ export const screens = [
   defineScreen('import-receipt-invalid', {
     steps: [/^AAMI/i, /^GST on the receipt/, page => fillField(page, 'Total GST', '200'), 'Save'],
   }),
-  defineScreen('import-stored-review', { steps: [commitImport, /rows to review/] }),
+  defineScreen('import-stored-review', {
+    steps: [commitImport, /rows to review/, 'No fees', waitForText('2 payees left')],
+  }),
   defineScreen('import-stored-review-done', {
     steps: [
       commitImport,
