@@ -33,7 +33,7 @@ export function FuelSection({ period, lines }) {
       <LabelTotalsCard
         period={period}
         codes={labelCents['7C'] > 0 ? ['7D', '7C'] : ['7D']}
-        extraStats={[{ label: 'Fuel bought', value: formatLitres(totalLitres) }]}
+        extraStats={[{ label: 'Total fuel', value: formatLitres(totalLitres) }]}
       />
       {missingRateCount > 0 && (
         <Banner

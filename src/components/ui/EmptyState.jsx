@@ -1,19 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Tile } from './Tile';
+
+/** At the default text size, the large icon pushes the buttons out of a shorter window. */
+const MIN_HEIGHT_FOR_LARGE_ICON = 700;
 
 /** Says what belongs in an empty area. `children` are the buttons that add it. */
 export function EmptyState({ icon, title, message, children }) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_LARGE_ICON;
   return (
-    <View style={styles.container}>
-      <View style={styles.iconBorder}>
-        <View style={styles.iconSurface}>
-          <Icon source={icon} color="primary" size={38} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      {isCompact ? (
+        <Tile icon={icon} />
+      ) : (
+        <View style={styles.iconBorder}>
+          <View style={styles.iconSurface}>
+            <Icon source={icon} color="primary" size={38} />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.text}>
         {title}
       </AppText>
@@ -35,6 +45,7 @@ const useStyles = createStylesHook(colors =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xl,
     },
+    compactContainer: { paddingVertical: spacing.md },
     iconBorder: {
       backgroundColor: colors.primaryContainer,
       borderRadius: 40,
