@@ -20,7 +20,7 @@ export function GstSection({ period, lines }) {
   const { openLineForm } = useLineActions(period.id);
   const manualEntries = useManualEntries(lines, 'gst');
   const selection = useTransactionFilter(lines.transactions);
-  const { matches, isFiltered } = selection;
+  const { matches, isFiltered, isSearchOpen } = selection;
   const { reviewCount } = period.lineTotals;
   const isDraft = period.status === 'draft';
   const hasTransactions = lines.transactions.length > 0;
@@ -32,10 +32,11 @@ export function GstSection({ period, lines }) {
   const openImport = () => navigation.navigate('Import', { periodId: period.id });
   const openReview = () => navigation.navigate('ImportReview', { periodId: period.id });
 
+  // A search hides the totals, which would push its matches under the keyboard.
   const header = (
     <>
-      <LabelTotalsCard period={period} codes={LABEL_CODES} />
-      {reviewCount > 0 && (
+      {!isSearchOpen && <LabelTotalsCard period={period} codes={LABEL_CODES} />}
+      {!isSearchOpen && reviewCount > 0 && (
         <Banner
           icon={TriangleAlert}
           tone="warning"

@@ -10,8 +10,7 @@ import { FilterChips } from './FilterChips';
 
 /** Filter chips and search for `selection` from `useTransactionFilter`. `onImport` is optional. */
 export function TransactionToolbar({ selection, onImport }) {
-  const { query, setQuery } = selection;
-  const isSearchOpen = query !== null;
+  const { query, setQuery, isSearchOpen } = selection;
   useAndroidBack(() => setQuery(null), isSearchOpen);
   return (
     <View style={styles.toolbar}>

@@ -37,6 +37,7 @@ export function useTransactionFilter(transactions) {
     setFilter,
     query,
     setQuery,
+    isSearchOpen: query !== null,
     appliedFilter,
     appliedQuery,
     matches,

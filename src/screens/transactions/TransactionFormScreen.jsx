@@ -9,13 +9,13 @@ import { LineForm } from '../../components/lines/LineForm';
 import { useLineRoute } from '../../components/lines/use-line-route';
 import { DescriptionField } from '../../components/transactions/DescriptionField';
 import { ReviewQuestions } from '../../components/transactions/ReviewQuestions';
+import { TaxInvoiceHint } from '../../components/transactions/TaxInvoiceHint';
 import {
   getBasisWording,
   GST_STATUS_OPTIONS,
   HINT_BY_GST_STATUS,
   KIND_OPTIONS,
 } from '../../components/transactions/transaction-wording';
-import { TaxInvoiceHint } from '../../components/transactions/TaxInvoiceHint';
 import { TransactionOptions } from '../../components/transactions/TransactionOptions';
 import { TransactionResult } from '../../components/transactions/TransactionResult';
 import { useTransactionForm } from '../../components/transactions/use-transaction-form';
@@ -81,7 +81,7 @@ export function TransactionFormScreen() {
         recentTransactions={recentTransactions}
         onSelect={transaction => applyChanges(getChangesForSuggestion(transaction))}
       />
-      <Field hint={[category?.hint, dateHint].filter(Boolean).join(' ')}>
+      <Field hint={dateHint}>
         <FieldRow>
           <CategoryField
             category={category}
@@ -96,7 +96,9 @@ export function TransactionFormScreen() {
         name="gstStatus"
         label="GST status"
         hint={
-          category?.gstStatus === values.gstStatus ? null : HINT_BY_GST_STATUS[values.gstStatus]
+          category?.gstStatus === values.gstStatus
+            ? category.hint
+            : HINT_BY_GST_STATUS[values.gstStatus]
         }
         options={GST_STATUS_OPTIONS}
       />

@@ -35,6 +35,14 @@ test('hides sales under the Purchases filter', async () => {
   expect(screen.queryByText('Kitchen shelves')).toBeNull();
 });
 
+test('hides the totals while the search is open', async () => {
+  await renderSection();
+
+  await pressButton('Search');
+
+  expect(screen.queryByLabelText('G1 Sales, $110.00')).toBeNull();
+});
+
 test('says when a search matches nothing', async () => {
   await renderSection();
 
