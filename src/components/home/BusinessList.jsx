@@ -1,14 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { searchOverviews } from '../../lib/home/business-overviews';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { BusinessCard } from './BusinessCard';
 
-const MemoisedBusinessCard = memo(BusinessCard);
-
 function renderBusinessCard(overview) {
-  return <MemoisedBusinessCard overview={overview} />;
+  return <BusinessCard overview={overview} />;
 }
 
 /** One card for each of `overviews` that matches `query`. Other props go to `CardList`. */

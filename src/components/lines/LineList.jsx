@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { groupBy } from '../../lib/arrays';
 import { formatDate } from '../../lib/dates';
 import { isDateInRange } from '../../lib/period-dates';
@@ -28,8 +28,6 @@ function LineItem({ RowComponent, lineType, line, isReadOnly, actions }) {
     </SwipeToDelete>
   );
 }
-
-const MemoisedLineItem = memo(LineItem);
 
 function buildDateSections(lines, rowType, range) {
   const linesByDate = groupBy(lines, line => line.date);
@@ -70,7 +68,7 @@ export function LineList({
   );
   const renderRow = useCallback(
     (line, { rowType }) => (
-      <MemoisedLineItem
+      <LineItem
         RowComponent={rowType === 'manualEntries' ? ManualEntryRow : RowComponent}
         lineType={rowType}
         line={line}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useRepositories } from '../../contexts/RecordsContext';
 import { groupBy } from '../../lib/arrays';
 import { formatFinancialYear, formatPeriodName } from '../../lib/period-dates';
@@ -11,8 +11,6 @@ import { CardList } from '../ui/CardList';
 import { useDialogs } from '../ui/DialogProvider';
 import { useAction } from '../ui/use-action';
 import { PeriodRow } from './PeriodRow';
-
-const MemoisedPeriodRow = memo(PeriodRow);
 
 function listYearSections(periods) {
   const periodsByYear = groupBy(periods, period => formatFinancialYear(period.startDate));
@@ -28,7 +26,7 @@ export function PeriodList({ periods, header }) {
   const [menuPeriod, setMenuPeriod] = useState(null);
   const sections = useMemo(() => listYearSections(periods), [periods]);
   const renderRow = useCallback(
-    period => <MemoisedPeriodRow period={period} onOpenMenu={setMenuPeriod} />,
+    period => <PeriodRow period={period} onOpenMenu={setMenuPeriod} />,
     [],
   );
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme/tokens';
@@ -47,13 +47,23 @@ function flattenSections(sections, getItemKey) {
   return cells;
 }
 
+function CardRow({ item, rowType, renderRow, isFirst, isLast }) {
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      {renderRow(item, { rowType })}
+    </CardSegment>
+  );
+}
+
+const MemoisedCardRow = memo(CardRow);
+
 /**
  * A virtualised list that draws each section as a heading above a card of rows.
  *
  * `sections` is a memoised array of `{ key, title, items, rowType }`. An empty section is omitted, and
- * one without `title` has no heading. `renderRow(item, section)` must be memoised too. Rows of one
- * `rowType` are recycled for other items, so they must not keep state. `isSearchable` lets the rows,
- * and a search field in `header`, scroll clear of the keyboard.
+ * one without `title` has no heading. `renderRow(item, { rowType })` must be memoised too, and then
+ * runs only for new items. Rows of one `rowType` are recycled for other items, so they must not keep
+ * state. `isSearchable` lets the rows, and a search field in `header`, scroll clear of the keyboard.
  */
 export function CardList({
   sections,
@@ -76,9 +86,13 @@ export function CardList({
         );
       }
       return (
-        <CardSegment isFirst={index === 0} isLast={index === section.items.length - 1}>
-          {renderRow(item, section)}
-        </CardSegment>
+        <MemoisedCardRow
+          item={item}
+          rowType={section.rowType}
+          renderRow={renderRow}
+          isFirst={index === 0}
+          isLast={index === section.items.length - 1}
+        />
       );
     },
     [renderRow],

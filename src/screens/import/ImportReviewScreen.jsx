@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStoredReview } from '../../components/import/use-stored-review';
 import { FailureState } from '../../components/ui/FailureState';
 import { Screen } from '../../components/ui/Screen';
@@ -22,7 +23,9 @@ export function ImportReviewScreen({ route }) {
   const period = usePeriod(route.params.periodId);
   const { lines, ...linesLoad } = usePeriodLines(period.id);
   const { rules, ...rulesLoad } = useImportRules(period.businessId);
-  if (lines && rules) {
+  // The screen starts its transition first, and groups the rows while it slides in.
+  const hasRendered = useDeferredValue(true, false);
+  if (hasRendered && lines && rules) {
     return (
       <StoredReviewNavigator period={period} transactions={lines.transactions} rules={rules} />
     );
