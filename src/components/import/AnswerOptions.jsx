@@ -1,6 +1,10 @@
 import { sumBy } from '../../lib/arrays';
 import { findCategory } from '../../lib/categories';
-import { hasFullGst, listAnswerTypes, selectReceiptPurchases } from '../../lib/import/answers';
+import {
+  hasFullGst,
+  listAnswerTypes,
+  selectReceiptPurchases,
+} from '../../lib/import/review/answers';
 import { formatCents } from '../../lib/money';
 import { formatPeriodName } from '../../lib/period-dates';
 import { formatCount } from '../../lib/text';

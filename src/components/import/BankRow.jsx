@@ -1,5 +1,5 @@
 import { formatDate } from '../../lib/dates';
-import { getDirection } from '../../lib/import/categorise';
+import { getDirection } from '../../lib/import/rules/categorise';
 import { formatSignedCents } from '../../lib/money';
 import { ListRow } from '../ui/ListRow';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeRule, listRuleSections } from '../../lib/import/rule-sections';
+import { describeRule, listRuleSections } from '../../lib/import/rules/rule-sections';
 import { spacing } from '../../theme/tokens';
 import { CategoryTile } from '../categories/CategoryTile';
 import { CardList } from '../ui/CardList';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { describeOmittedCounts } from '../../lib/import/import-text';
+import { describeOmittedCounts } from '../../lib/import/plan/import-text';
 import { isUnreadableRow } from '../../lib/import/statement/skip-reasons';
 import { Banner } from '../ui/Banner';
 

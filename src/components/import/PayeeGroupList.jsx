@@ -1,5 +1,5 @@
 import { memo, useCallback, useMemo } from 'react';
-import { listReviewSections } from '../../lib/import/review-sections';
+import { listReviewSections } from '../../lib/import/review/review-sections';
 import { CardList } from '../ui/CardList';
 import { PayeeGroupRow } from './PayeeGroupRow';
 import { QuickAnswers } from './QuickAnswers';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRateTable } from '../../contexts/ServicesContext';
-import { describeGroup, describeGroupGst } from '../../lib/import/group-text';
-import { findGroupQuestion } from '../../lib/import/review-sections';
+import { describeGroup, describeGroupGst } from '../../lib/import/review/group-text';
+import { findGroupQuestion } from '../../lib/import/review/review-sections';
 import { formatSignedCents } from '../../lib/money';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';

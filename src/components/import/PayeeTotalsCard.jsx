@@ -1,5 +1,5 @@
 import { useRateTable } from '../../contexts/ServicesContext';
-import { describeGroupGst, describeGroupSource } from '../../lib/import/group-text';
+import { describeGroupGst, describeGroupSource } from '../../lib/import/review/group-text';
 import { formatCents } from '../../lib/money';
 import { AppText } from '../ui/AppText';
 import { HeroCard, HeroFigure } from '../ui/HeroCard';

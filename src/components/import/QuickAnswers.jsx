@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { findGroupQuestion } from '../../lib/import/review-sections';
-import { listQuickCategories } from '../../lib/import/suggestions';
+import { findGroupQuestion } from '../../lib/import/review/review-sections';
+import { listQuickCategories } from '../../lib/import/rules/suggestions';
 import { spacing } from '../../theme/tokens';
 import { CategorySheet } from '../categories/CategorySheet';
 import { AppText } from '../ui/AppText';

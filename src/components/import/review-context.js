@@ -1,8 +1,8 @@
 import { createContext, use, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRetainedValue } from '../../contexts/use-retained-value';
-import { describeAnswer } from '../../lib/import/import-text';
-import { narrowGroup } from '../../lib/import/payee-groups';
+import { describeAnswer } from '../../lib/import/plan/import-text';
+import { narrowGroup } from '../../lib/import/review/payee-groups';
 import { sizes, spacing } from '../../theme/tokens';
 import { showUndoToast } from '../ui/toasts';
 

@@ -1,6 +1,6 @@
 import { useBusinessPeriods, useRepositories } from '../../contexts/RecordsContext';
 import { useRateTable, useServices } from '../../contexts/ServicesContext';
-import { createImportPlan } from '../../lib/import/create-import-plan';
+import { createImportPlan } from '../../lib/import/plan/create-import-plan';
 
 /** Returns the async `createPlan(rows)`, which reads the rules and stored lines that a plan needs. */
 export function usePlanFactory(period) {

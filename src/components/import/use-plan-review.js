@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { answerImportPlan, summariseImportPlan } from '../../lib/import/import-plan';
+import { answerImportPlan, summariseImportPlan } from '../../lib/import/plan/import-plan';
 
 /**
  * Holds the user's answers to `initialPlan`, and drops them when it is replaced. Returns the

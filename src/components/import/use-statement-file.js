@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
-import { checkStatementFile } from '../../lib/import/file-checks';
+import { checkStatementFile } from '../../lib/import/statement/file-checks';
 import {
   checkUsableRows,
   parseStatementTable,

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useRepositories } from '../../contexts/RecordsContext';
 import { useRateTable } from '../../contexts/ServicesContext';
-import { answerStoredLines, listReviewGroups } from '../../lib/import/stored-review';
+import { answerStoredLines, listReviewGroups } from '../../lib/import/review/stored-review';
 import { yieldToRenderer } from '../ui/yield-to-renderer';
 
 function collectIds(transactions, isMatch) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { getDirection } from '../../lib/import/categorise';
+import { getDirection } from '../../lib/import/rules/categorise';
 import { REVIEW_REASONS } from '../../lib/schemas/line-fields';
 import { formatPeriodName } from '../../lib/period-dates';
 import { SwitchField } from '../forms/SwitchField';

@@ -1,4 +1,4 @@
-import { getDirection } from '../../lib/import/categorise';
+import { getDirection } from '../../lib/import/rules/categorise';
 import { formatCents, formatSignedCents } from '../../lib/money';
 import {
   formatBusinessUse,

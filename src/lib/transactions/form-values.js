@@ -2,7 +2,7 @@
 // user's answer that the whole amount has GST. `wasGstUnknown` marks values that were loaded from
 // an imported row whose GST awaits review.
 import { findCategory } from '../categories';
-import { categoriseRow, getDirection } from '../import/categorise';
+import { categoriseRow, getDirection } from '../import/rules/categorise';
 import { formatFieldAmount } from '../money';
 
 const NEW_TRANSACTION = {

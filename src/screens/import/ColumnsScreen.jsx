@@ -18,7 +18,7 @@ import {
   DATE_ORDER_OPTIONS,
   getColumnRole,
   swapDirection,
-} from '../../lib/import/column-mapping';
+} from '../../lib/import/statement/column-mapping';
 
 const SAMPLE_CELL_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 18;

@@ -13,7 +13,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Hint } from '../../components/ui/Hint';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { describeRows } from '../../lib/import/import-text';
+import { describeRows } from '../../lib/import/plan/import-text';
 import { formatCount } from '../../lib/text';
 
 /** The review of a statement before it is imported. `summary` is from `summariseImportPlan`. */

@@ -6,7 +6,7 @@ import { useAction } from '../../components/ui/use-action';
 import { useDiscardGuard } from '../../components/ui/use-discard-guard';
 import { yieldToRenderer } from '../../components/ui/yield-to-renderer';
 import { usePeriod, useRepositories } from '../../contexts/RecordsContext';
-import { buildImportChanges } from '../../lib/import/import-plan';
+import { buildImportChanges } from '../../lib/import/plan/import-plan';
 import { formatCount } from '../../lib/text';
 import { ColumnsScreen } from './ColumnsScreen';
 import { ImportPlanScreen } from './ImportPlanScreen';

@@ -5,7 +5,7 @@ import { CardList } from '../../components/ui/CardList';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Tile } from '../../components/ui/Tile';
-import { isRowIncluded } from '../../lib/import/import-plan';
+import { isRowIncluded } from '../../lib/import/plan/import-plan';
 import { formatPeriodName } from '../../lib/period-dates';
 import { formatCount } from '../../lib/text';
 import { getTransactionTitle } from '../../lib/transactions/transaction-text';

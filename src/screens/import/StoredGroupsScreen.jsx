@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Hint } from '../../components/ui/Hint';
 import { Screen } from '../../components/ui/Screen';
 import { formatNumber } from '../../lib/decimal';
-import { countRows } from '../../lib/import/import-plan';
+import { countRows } from '../../lib/import/plan/import-plan';
 import { formatPeriodName } from '../../lib/period-dates';
 import { formatCount } from '../../lib/text';
 

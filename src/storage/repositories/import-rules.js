@@ -1,4 +1,4 @@
-import { getGroupKey } from '../../lib/import/import-rules';
+import { getGroupKey } from '../../lib/import/rules/import-rules';
 import { importRuleRecordSchema } from '../../lib/schemas/record-schemas';
 import { getImportRuleCollection } from '../collections';
 import { parseRecord } from '../invariants';

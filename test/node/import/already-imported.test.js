@@ -1,4 +1,4 @@
-import { answerImportPlan, summariseImportPlan } from '../../../src/lib/import/import-plan';
+import { answerImportPlan, summariseImportPlan } from '../../../src/lib/import/plan/import-plan';
 import { parseStatement } from '../../../src/lib/import/parse-statement';
 import {
   answerLargestGroup,

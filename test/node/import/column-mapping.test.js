@@ -5,7 +5,7 @@ import {
   COLUMN_ROLE_OPTIONS,
   getColumnRole,
   swapDirection,
-} from '../../../src/lib/import/column-mapping';
+} from '../../../src/lib/import/statement/column-mapping';
 import { parseStatementTable, readStatementTable } from '../../../src/lib/import/parse-statement';
 import { listAmounts, listReasonCodes, readSample } from './statement-samples';
 

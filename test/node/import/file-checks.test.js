@@ -1,4 +1,4 @@
-import { checkStatementFile } from '../../../src/lib/import/file-checks';
+import { checkStatementFile } from '../../../src/lib/import/statement/file-checks';
 import { parseStatement } from '../../../src/lib/import/parse-statement';
 
 const HEADER = 'Date,Description,Amount\n';

@@ -1,5 +1,5 @@
 import rateTable from '../../../src/data/rate-table.json';
-import { describeGroup, describeGroupGst } from '../../../src/lib/import/group-text';
+import { describeGroup, describeGroupGst } from '../../../src/lib/import/review/group-text';
 import { buildPlan, buildRow, getLargestGroup } from './import-builders';
 
 function buildGroup(description, amountCents) {

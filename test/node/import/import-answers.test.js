@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { sumBy } from '../../../src/lib/arrays';
-import { listAnswerTypes } from '../../../src/lib/import/answers';
-import { answerImportPlan, summariseImportPlan } from '../../../src/lib/import/import-plan';
+import { listAnswerTypes } from '../../../src/lib/import/review/answers';
+import { answerImportPlan, summariseImportPlan } from '../../../src/lib/import/plan/import-plan';
 import { buildPeriod } from '../../builders';
 import {
   answerLargestGroup,

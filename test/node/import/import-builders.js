@@ -1,10 +1,10 @@
 import rateTable from '../../../src/data/rate-table.json';
-import { createImportPlan } from '../../../src/lib/import/create-import-plan';
+import { createImportPlan } from '../../../src/lib/import/plan/create-import-plan';
 import {
   answerImportPlan,
   buildImportChanges,
   summariseImportPlan,
-} from '../../../src/lib/import/import-plan';
+} from '../../../src/lib/import/plan/import-plan';
 import { deriveLine } from '../../../src/lib/tax/derive-line';
 import { calculateSummary } from '../../../src/lib/tax/summary';
 import { buildPeriod } from '../../builders';

@@ -1,4 +1,4 @@
-import { listStoredImports } from '../../../src/lib/import/stored-imports';
+import { listStoredImports } from '../../../src/lib/import/plan/stored-imports';
 import { buildPurchase } from '../../builders';
 import { buildPlan, buildRow, buildStoredLines } from './import-builders';
 

@@ -2,7 +2,7 @@ import {
   answerImportPlan,
   isRowIncluded,
   summariseImportPlan,
-} from '../../../src/lib/import/import-plan';
+} from '../../../src/lib/import/plan/import-plan';
 import { parseStatement } from '../../../src/lib/import/parse-statement';
 import { buildPeriod, buildPurchase, buildSale } from '../../builders';
 import {

@@ -1,4 +1,4 @@
-import { answerImportPlan, buildImportChanges } from '../../../src/lib/import/import-plan';
+import { answerImportPlan, buildImportChanges } from '../../../src/lib/import/plan/import-plan';
 import {
   answerLargestGroup,
   buildCategoryAnswer,

@@ -1,4 +1,4 @@
-import { summariseImportPlan } from '../../../src/lib/import/import-plan';
+import { summariseImportPlan } from '../../../src/lib/import/plan/import-plan';
 import { answerLargestGroup, buildCategoryAnswer, buildPlan, buildRow } from './import-builders';
 
 const LARGEST_ROW = buildRow('BOLTWATTLE', -220_00);

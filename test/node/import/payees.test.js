@@ -1,4 +1,8 @@
-import { formatPayeeName, getPayeeKey, isAnonymousPayee } from '../../../src/lib/import/payees';
+import {
+  formatPayeeName,
+  getPayeeKey,
+  isAnonymousPayee,
+} from '../../../src/lib/import/rules/payees';
 
 test.each([
   ['NUMBATWAY FUEL STOP 0417 AUS Card xx0001 Value Date: 07/11/2026', 'numbatway fuel stop'],

@@ -2,9 +2,9 @@ import {
   answerImportPlan,
   buildImportChanges,
   summariseImportPlan,
-} from '../../../src/lib/import/import-plan';
-import { narrowGroup } from '../../../src/lib/import/payee-groups';
-import { listReviewSections } from '../../../src/lib/import/review-sections';
+} from '../../../src/lib/import/plan/import-plan';
+import { narrowGroup } from '../../../src/lib/import/review/payee-groups';
+import { listReviewSections } from '../../../src/lib/import/review/review-sections';
 import { buildPeriod } from '../../builders';
 import {
   answerLargestGroup,

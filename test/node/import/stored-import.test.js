@@ -1,7 +1,7 @@
 import rateTable from '../../../src/data/rate-table.json';
-import { answerImportPlan, buildImportChanges } from '../../../src/lib/import/import-plan';
+import { answerImportPlan, buildImportChanges } from '../../../src/lib/import/plan/import-plan';
 import { parseStatement } from '../../../src/lib/import/parse-statement';
-import { answerStoredLines } from '../../../src/lib/import/stored-review';
+import { answerStoredLines } from '../../../src/lib/import/review/stored-review';
 import { summariseTotals } from '../../../src/lib/tax/summary';
 import { openWithPeriod } from '../storage/repository-setup';
 import { buildCategoryAnswer, buildPlan, buildRow } from './import-builders';

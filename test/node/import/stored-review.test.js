@@ -1,5 +1,5 @@
 import rateTable from '../../../src/data/rate-table.json';
-import { answerStoredLines, listReviewGroups } from '../../../src/lib/import/stored-review';
+import { answerStoredLines, listReviewGroups } from '../../../src/lib/import/review/stored-review';
 import { buildPeriod, buildPurchase, buildSale } from '../../builders';
 import { buildCategoryAnswer, buildPlan, buildRow, buildStoredLines } from './import-builders';
 

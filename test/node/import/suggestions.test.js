@@ -1,6 +1,6 @@
 import entriesByDirection from '../../../src/data/payee-suggestions.json';
 import { findCategory } from '../../../src/lib/categories';
-import { findSuggestion, listQuickCategories } from '../../../src/lib/import/suggestions';
+import { findSuggestion, listQuickCategories } from '../../../src/lib/import/rules/suggestions';
 import { buildPlan, buildRow, getLargestGroup } from './import-builders';
 
 function getSuggestedCategoryId(description, amountCents) {

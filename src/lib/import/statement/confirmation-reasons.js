@@ -1,5 +1,5 @@
 import { formatCount } from '../../text';
-import { listAmountIndexes } from '../column-mapping';
+import { listAmountIndexes } from './column-mapping';
 import { isUnreadableRow } from './skip-reasons';
 
 const MESSAGES = {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { sumBy } from '../../arrays';
-import { checkLineLengths, checkRowCount } from '../file-checks';
+import { checkLineLengths, checkRowCount } from './file-checks';
 import { parseAmountCell } from './amount-cell';
 import { isDateCell } from './date-cell';
 

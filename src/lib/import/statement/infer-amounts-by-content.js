@@ -1,4 +1,4 @@
-import { listAmountIndexes } from '../column-mapping';
+import { listAmountIndexes } from './column-mapping';
 import { checkBalance } from './balance-check';
 import { filterByTitleRole, hasAmounts } from './column-profiles';
 import { findIndicatorIndex } from './infer-direction';

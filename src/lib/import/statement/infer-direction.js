@@ -1,6 +1,6 @@
 import { sumBy } from '../../arrays';
-import { swapDirection } from '../column-mapping';
-import { findSuggestion } from '../suggestions';
+import { swapDirection } from './column-mapping';
+import { findSuggestion } from '../rules/suggestions';
 import { hasCreditMark, parseIndicatorCell } from './amount-cell';
 import { checkBalance } from './balance-check';
 import { readFirstRows } from './read-rows';

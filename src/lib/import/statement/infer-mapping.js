@@ -1,4 +1,4 @@
-import { listAmountIndexes } from '../column-mapping';
+import { listAmountIndexes } from './column-mapping';
 import { hasForeignCurrency, isAustralianCurrency, parseIndicatorCell } from './amount-cell';
 import { filterByTitleRole } from './column-profiles';
 import { inferAmountsByContent } from './infer-amounts-by-content';

@@ -1,6 +1,6 @@
 import { sumBy } from '../../arrays';
 import { MAX_AMOUNT_CENTS } from '../../money';
-import { listAmountIndexes } from '../column-mapping';
+import { listAmountIndexes } from './column-mapping';
 import {
   hasCreditMark,
   hasForeignCurrency,

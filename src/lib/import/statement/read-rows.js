@@ -1,4 +1,4 @@
-import { FEE_PAYEE_NAME, joinPayeeAndDetails } from '../payees';
+import { FEE_PAYEE_NAME, joinPayeeAndDetails } from '../rules/payees';
 import { parseAmountCell } from './amount-cell';
 import { filterByTitleRole } from './column-profiles';
 import { scoreHeader } from './column-titles';

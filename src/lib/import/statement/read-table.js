@@ -1,5 +1,5 @@
 import { groupBy } from '../../arrays';
-import { checkRowCount, checkStatementText } from '../file-checks';
+import { checkRowCount, checkStatementText } from './file-checks';
 import { parseAmountCell } from './amount-cell';
 import { profileColumn } from './column-profiles';
 import { scoreHeader } from './column-titles';

@@ -1,11 +1,11 @@
-import { isDateInRange } from '../period-dates';
-import { indexByImportKey, listKeysWithFees } from './apply-answer';
-import { categoriseRow } from './categorise';
+import { isDateInRange } from '../../period-dates';
+import { indexByImportKey, listKeysWithFees } from '../review/apply-answer';
+import { categoriseRow } from '../rules/categorise';
 import { createDraft, createFeeDraft } from './draft-transactions';
 import { createImportKeyGenerator, getCopyKey, getFeeKey } from './import-keys';
-import { FEE_PAYEE_NAME } from './payees';
+import { FEE_PAYEE_NAME } from '../rules/payees';
 import { findPossibleDuplicates } from './possible-duplicates';
-import { createPayeeIdentifier, identifyPayee, suggestRules } from './suggested-rules';
+import { createPayeeIdentifier, identifyPayee, suggestRules } from '../rules/suggested-rules';
 
 /**
  * Returns `entries` of { row, importKey, payee } for the rows in `period`. `matchedKeys` are the

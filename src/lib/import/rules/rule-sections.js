@@ -1,5 +1,5 @@
-import { findCategory } from '../categories';
-import { normaliseName } from '../text';
+import { findCategory } from '../../categories';
+import { normaliseName } from '../../text';
 
 const SECTIONS = [
   { key: 'in', title: 'Money in' },

@@ -1,8 +1,8 @@
-import { areArraysEqual, groupBy, sumBy } from '../arrays';
-import { REVIEW_REASONS } from '../schemas/line-fields';
-import { getDirection } from './categorise';
-import { findSharedValue, getGroupKey, getTransactionGroupKey } from './import-rules';
-import { formatPayeeName } from './payees';
+import { areArraysEqual, groupBy, sumBy } from '../../arrays';
+import { REVIEW_REASONS } from '../../schemas/line-fields';
+import { getDirection } from '../rules/categorise';
+import { findSharedValue, getGroupKey, getTransactionGroupKey } from '../rules/import-rules';
+import { formatPayeeName } from '../rules/payees';
 
 const REASON_LABELS = {
   category: 'Needs a category',

@@ -1,8 +1,8 @@
 import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answer';
-import { isClaimablePurchase, isReportedSale } from './categorise';
-import { indexRules } from './import-rules';
+import { isClaimablePurchase, isReportedSale } from '../rules/categorise';
+import { indexRules } from '../rules/import-rules';
 import { listPayeeGroups } from './payee-groups';
-import { getPayeeKey } from './payees';
+import { getPayeeKey } from '../rules/payees';
 
 function isReasonAnswerable(reason, line) {
   if (reason === 'receiptGst') {

@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays';
+import { groupBy } from '../../arrays';
 import { countRows } from './import-plan';
 
 /** Returns `{ id, lineIds, rowCount, firstDate, lastDate }` for each import, the latest first. */

@@ -1,5 +1,5 @@
-import { findCategory } from '../categories';
-import { REVIEW_REASONS } from '../schemas/line-fields';
+import { findCategory } from '../../categories';
+import { REVIEW_REASONS } from '../../schemas/line-fields';
 
 /** Returns 'in' or 'out': the way that the money moved in the bank account. */
 export function getDirection({ kind, refundType }) {

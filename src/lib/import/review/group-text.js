@@ -1,8 +1,8 @@
-import { sumBy } from '../arrays';
-import { findCategory } from '../categories';
-import { formatCents } from '../money';
-import { calculateLineGst } from '../tax/gst';
-import { formatCount } from '../text';
+import { sumBy } from '../../arrays';
+import { findCategory } from '../../categories';
+import { formatCents } from '../../money';
+import { calculateLineGst } from '../../tax/gst';
+import { formatCount } from '../../text';
 import { findGroupQuestion } from './review-sections';
 
 const SOURCE_LABELS = { rule: 'Follows your rule', suggestion: 'Suggested category' };

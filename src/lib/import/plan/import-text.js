@@ -1,8 +1,8 @@
-import { findCategory } from '../categories';
-import { formatDate } from '../dates';
-import { formatNumber } from '../decimal';
-import { formatCents } from '../money';
-import { formatCount } from '../text';
+import { findCategory } from '../../categories';
+import { formatDate } from '../../dates';
+import { formatNumber } from '../../decimal';
+import { formatCents } from '../../money';
+import { formatCount } from '../../text';
 
 /** Formats the result of `countRows`: `212 rows · 1 Oct – 31 Dec`. */
 export function describeRows({ rowCount, firstDate, lastDate }) {

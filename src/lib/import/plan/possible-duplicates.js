@@ -1,6 +1,6 @@
-import { groupBy } from '../arrays';
-import { calculateInclusiveAmount } from '../tax/gst';
-import { getDirection } from './categorise';
+import { groupBy } from '../../arrays';
+import { calculateInclusiveAmount } from '../../tax/gst';
+import { getDirection } from '../rules/categorise';
 import { getDateAndAmountKey, isFeeKey } from './import-keys';
 
 function getTypedLineKey(line, rateTable) {

@@ -1,5 +1,5 @@
-import { groupBy } from '../arrays';
-import { findCategory } from '../categories';
+import { groupBy } from '../../arrays';
+import { findCategory } from '../../categories';
 import { createRule, getGroupKey, indexRules } from './import-rules';
 import { getPayeeKey, isAccountPayee } from './payees';
 import { findSuggestion, isRefundDescription } from './suggestions';

@@ -1,9 +1,9 @@
 // Each answer is a function from the selected transactions, drafts or stored, to their new values.
-import { AppError } from '../app-error';
-import { sumBy } from '../arrays';
-import { findCategory } from '../categories';
-import { formatCents, MAX_AMOUNT_CENTS } from '../money';
-import { calculateStandardGst, isReceiptGstTooHigh } from '../tax/gst';
+import { AppError } from '../../app-error';
+import { sumBy } from '../../arrays';
+import { findCategory } from '../../categories';
+import { formatCents, MAX_AMOUNT_CENTS } from '../../money';
+import { calculateStandardGst, isReceiptGstTooHigh } from '../../tax/gst';
 import { allocateCents } from './allocate-cents';
 import {
   categoriseRow,
@@ -11,10 +11,10 @@ import {
   isClaimablePurchase,
   isReportedSale,
   mayBeNetOfFees,
-} from './categorise';
-import { createFeeDraft } from './draft-transactions';
-import { getGroupKey } from './import-rules';
-import { findSuggestion } from './suggestions';
+} from '../rules/categorise';
+import { createFeeDraft } from '../plan/draft-transactions';
+import { getGroupKey } from '../rules/import-rules';
+import { findSuggestion } from '../rules/suggestions';
 
 function resolveReason(transaction, resolvedReason, changes) {
   const reviewReasons = transaction.reviewReasons.filter(reason => reason !== resolvedReason);

@@ -1,4 +1,4 @@
-import { sumBy } from '../arrays';
+import { sumBy } from '../../arrays';
 
 /**
  * Splits `totalCents` in proportion to `weights`. Rounding the running total, and not each share,

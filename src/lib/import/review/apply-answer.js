@@ -1,7 +1,7 @@
-import { groupBy } from '../arrays';
+import { groupBy } from '../../arrays';
 import { ANSWER_HANDLERS } from './answers';
-import { getFeeKey, isFeeKey } from './import-keys';
-import { deriveRule, getTransactionGroupKey, REMEMBERED_ANSWER_TYPES } from './import-rules';
+import { getFeeKey, isFeeKey } from '../plan/import-keys';
+import { deriveRule, getTransactionGroupKey, REMEMBERED_ANSWER_TYPES } from '../rules/import-rules';
 
 /** `target` is { importKey } for one row, { groupKeys } for whole groups, or {} for every row. */
 export function selectTransactions(transactions, { importKey, groupKeys }) {

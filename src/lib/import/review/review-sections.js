@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays';
+import { groupBy } from '../../arrays';
 
 const SECTIONS = [
   { key: 'needsCategory', title: 'Needs a category', hasQuestion: true },

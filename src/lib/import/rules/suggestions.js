@@ -1,8 +1,8 @@
 // An entry of payee-suggestions.json matches when one of its `payees` is the whole payee key or
 // one of its `phrases` appears as whole words. The first matching entry wins.
-import entriesByDirection from '../../data/payee-suggestions.json';
-import { groupBy } from '../arrays';
-import { findCategory } from '../categories';
+import entriesByDirection from '../../../data/payee-suggestions.json';
+import { groupBy } from '../../arrays';
+import { findCategory } from '../../categories';
 import { getPayeeKey } from './payees';
 
 const NO_SUGGESTION = { categoryId: null, likelyCategoryIds: [], feeCategoryId: null };

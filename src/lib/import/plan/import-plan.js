@@ -1,8 +1,12 @@
-import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answer';
+import { applyAnswer, listKeysWithFees, selectTransactions } from '../review/apply-answer';
 import { isFeeKey } from './import-keys';
-import { getGroupKey, getTransactionGroupKey, REMEMBERED_ANSWER_TYPES } from './import-rules';
-import { listPayeeGroups } from './payee-groups';
-import { findSuggestion } from './suggestions';
+import {
+  getGroupKey,
+  getTransactionGroupKey,
+  REMEMBERED_ANSWER_TYPES,
+} from '../rules/import-rules';
+import { listPayeeGroups } from '../review/payee-groups';
+import { findSuggestion } from '../rules/suggestions';
 
 function excludeKeys(transactions, importKeys) {
   return importKeys.size === 0

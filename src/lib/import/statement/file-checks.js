@@ -1,5 +1,5 @@
-import { AppError } from '../app-error';
-import { formatNumber } from '../decimal';
+import { AppError } from '../../app-error';
+import { formatNumber } from '../../decimal';
 
 const MAX_FILE_MEGABYTES = 10;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
