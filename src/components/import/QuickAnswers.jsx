@@ -57,7 +57,12 @@ export function QuickAnswers({ group, isDisabled, onAnswer }) {
           {prompt}
         </AppText>
       )}
-      <View role="group" aria-label={`${group.payeeName}: ${label}`} style={styles.chips}>
+      <View
+        role="group"
+        aria-label={`${group.payeeName}: ${label}`}
+        aria-busy={actions.isSaving}
+        style={[styles.chips, actions.isSaving && styles.saving]}
+      >
         {listChips(reason, group, actions).map(chip => (
           <Chip
             key={chip.label}
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: 6,
   },
+  saving: { opacity: 0.5 },
 });

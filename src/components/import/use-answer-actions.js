@@ -11,7 +11,7 @@ import { useAnswerSubmit } from './review-context';
 export function useAnswerActions(selection, group, onAnswer) {
   const navigation = useNavigation();
   const submitAnswer = useAnswerSubmit(selection);
-  const { runAction } = useAction();
+  const { runAction, isRunning: isSaving } = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function sendAnswer(answer) {
@@ -41,5 +41,12 @@ export function useAnswerActions(selection, group, onAnswer) {
     onSelect: selectCategory,
     onDismiss: () => setIsSheetOpen(false),
   };
-  return { sendAnswer, selectCategory, openAnswerForm, openCategorySheet, categorySheetProps };
+  return {
+    isSaving,
+    sendAnswer,
+    selectCategory,
+    openAnswerForm,
+    openCategorySheet,
+    categorySheetProps,
+  };
 }

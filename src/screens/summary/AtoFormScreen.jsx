@@ -6,6 +6,7 @@ import { CopyProgressCard } from '../../components/summary/CopyProgressCard';
 import { IncompleteBanner } from '../../components/summary/IncompleteBanner';
 import { LabelRow } from '../../components/summary/LabelRow';
 import { PeriodScreen } from '../../components/summary/PeriodScreen';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { Hint } from '../../components/ui/Hint';
 import { PillButton } from '../../components/ui/Pill';
 import { RowSection } from '../../components/ui/RowSection';
@@ -66,18 +67,20 @@ export function AtoFormScreen({ navigation, route }) {
         <CopyProgressCard period={period} atoForm={atoForm} />
         {!isComplete && <IncompleteBanner period={period} />}
         {basSections.map(renderSection)}
-        {!isNil && (
-          <>
-            <RowSection title="The form should then show">
-              {totals.map(row => (
-                <LabelRow key={row.code} row={row} />
-              ))}
-            </RowSection>
-            <Hint>If the form leaves one of these blank, type it in.</Hint>
-          </>
-        )}
-        {statementSections.map(renderSection)}
-        {period.status === 'draft' && <FinaliseButton period={period} tone="primary" />}
+        <DeferredContent placeholder={null}>
+          {!isNil && (
+            <>
+              <RowSection title="The form should then show">
+                {totals.map(row => (
+                  <LabelRow key={row.code} row={row} />
+                ))}
+              </RowSection>
+              <Hint>If the form leaves one of these blank, type it in.</Hint>
+            </>
+          )}
+          {statementSections.map(renderSection)}
+          {period.status === 'draft' && <FinaliseButton period={period} tone="primary" />}
+        </DeferredContent>
       </ScrollBody>
     </PeriodScreen>
   );
