@@ -19,7 +19,7 @@ export function setUpBrowserPreview() {
   const services = {
     keyValueStore: indexedDbStore,
     hideSplashScreen: markAppReady,
-    share: downloadText,
+    shareText: downloadText,
     sharePdf: printHtml,
     pickFile: pickBrowserFile,
     deleteCachedFiles: async () => {},

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
+import { STACK_OPTIONS } from '../components/app/stack-options';
 import { useRecordState } from '../contexts/RecordsContext';
 import { BusinessDetailScreen } from '../screens/businesses/BusinessDetailScreen';
 import { BusinessFormScreen } from '../screens/businesses/BusinessFormScreen';
@@ -31,9 +32,6 @@ import { RepeatPayScreen } from '../screens/wages/RepeatPayScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
-
-// From iOS 26 a swipe anywhere goes back, including one that closes a row or drags a switch.
-const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // Forms slide up but are not native modals, which on iOS would cover sheets, dialogs and toasts.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 };

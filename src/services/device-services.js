@@ -14,7 +14,7 @@ export const deviceServices = {
   createId: randomUUID,
   copyText,
   hideSplashScreen,
-  share: shareText,
+  shareText,
   sharePdf,
   pickFile,
   deleteCachedFiles,

@@ -31,5 +31,7 @@ export const typography = {
   },
 };
 
+export const MAX_FONT_SCALE = 2;
+
 /** The largest text scale in headers and bars, which do not scroll. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -35,7 +35,7 @@ export function createFakeServices({
     createId,
     copyText: jest.fn(async () => {}),
     hideSplashScreen: jest.fn(),
-    share: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
     sharePdf: jest.fn(async () => {}),
     pickFile,
     deleteCachedFiles: jest.fn(async () => {}),

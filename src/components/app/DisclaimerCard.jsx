@@ -1,8 +1,9 @@
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '../../lib/disclaimer';
+import { MAX_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
-export function DisclaimerCard({ maxFontScale = 2 }) {
+export function DisclaimerCard({ maxFontScale = MAX_FONT_SCALE }) {
   return (
     <Card>
       <AppText variant="label" maxFontSizeMultiplier={maxFontScale}>

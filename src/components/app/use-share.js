@@ -16,7 +16,7 @@ const FAILURE_MESSAGE =
  * a PDF. The optional `onClosed` is awaited before the toast.
  */
 export function useShare() {
-  const { share, sharePdf } = useServices();
+  const { shareText, sharePdf } = useServices();
   const { runAction, isRunning } = useAction();
 
   function shareFile(createFile, { closedMessage = CLOSED_MESSAGE, onClosed } = {}) {
@@ -24,7 +24,7 @@ export function useShare() {
       // The busy state must render before `createFile` blocks the thread.
       await yieldToRenderer();
       const { fileName, mimeType, text, html } = await createFile();
-      await (html ? sharePdf(html, { fileName }) : share(text, { fileName, mimeType }));
+      await (html ? sharePdf(html, { fileName }) : shareText(text, { fileName, mimeType }));
       await onClosed?.();
       showToast(closedMessage);
     }, FAILURE_MESSAGE);

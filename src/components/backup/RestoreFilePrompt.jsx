@@ -7,7 +7,7 @@ import { ScrollBody } from '../ui/ScrollBody';
 
 /** Asks for a file, or for another after a refusal. `file` is the state from `useRestoreFile`. */
 export function RestoreFilePrompt({ file, onChoose }) {
-  if (file?.refusal) {
+  if (file.refusal) {
     return (
       <ScrollBody>
         <EmptyState icon={FileX} title="Can’t restore this file" message={file.refusal}>
@@ -16,7 +16,7 @@ export function RestoreFilePrompt({ file, onChoose }) {
       </ScrollBody>
     );
   }
-  const isChecking = file !== null;
+  const isChecking = file.name !== undefined;
   return (
     <ScrollBody>
       <EmptyState

@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { CYCLE_NAMES, GST_BASIS_NAMES } from '../../lib/periods/reporting-names';
+import { toOptions } from '../forms/choice-options';
 import { SegmentedField } from '../forms/SegmentedField';
 
-const BASIS_OPTIONS = Object.entries(GST_BASIS_NAMES).map(([value, label]) => ({ value, label }));
-const CYCLE_OPTIONS = Object.entries(CYCLE_NAMES).map(([value, label]) => ({ value, label }));
+const BASIS_OPTIONS = toOptions(GST_BASIS_NAMES);
+const CYCLE_OPTIONS = toOptions(CYCLE_NAMES);
 const HINT_BY_BASIS = {
   cash: 'You report GST when the money is paid. Most small businesses do.',
   accrual: 'You report GST when the invoice is issued, even if it’s unpaid.',

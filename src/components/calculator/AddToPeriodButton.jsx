@@ -7,7 +7,7 @@ import { LINE_TYPE_DETAILS } from '../lines/line-types';
 import { Button } from '../ui/Button';
 import { DraftPeriodSheet } from './DraftPeriodSheet';
 
-/** Today is only the calculator's default, so the line's form applies its own rule in its place. */
+/** Today is only the calculator's default, so the line's form uses its own default instead. */
 function omitDefaultDate(values, today) {
   const { date, ...undatedValues } = values;
   return date === today ? undatedValues : values;

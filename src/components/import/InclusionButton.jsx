@@ -4,8 +4,10 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Trash from 'lucide-react-native/icons/trash';
 import { formatCount } from '../../lib/text';
 import { Button } from '../ui/Button';
+import { closeScreen } from '../ui/close-screen';
 import { useAction } from '../ui/use-action';
-import { useAnswerSubmit, useReview } from './review-context';
+import { useReview } from './review-context';
+import { useAnswerSubmit } from './use-answer-submit';
 
 const INCLUDE_ACTION = { verb: 'Include', icon: CirclePlus, tone: 'primary' };
 const OMIT_ACTION = { verb: 'Leave out', icon: CircleSlash, tone: 'primary' };
@@ -24,8 +26,8 @@ export function InclusionButton({ selection, group }) {
 
   async function toggleInclusion() {
     await submitAnswer({ type: 'inclusion', isIncluded: isOmitted });
-    if (!isOmitted && navigation.isFocused()) {
-      navigation.goBack();
+    if (!isOmitted) {
+      closeScreen(navigation);
     }
   }
 

@@ -5,7 +5,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { useAction } from '../ui/use-action';
-import { useAnswerSubmit, useReview } from './review-context';
+import { useReview } from './review-context';
+import { useAnswerSubmit } from './use-answer-submit';
 
 /** Asks an accrual-basis business to confirm the period of `rowCount` rows at once. */
 export function InvoiceDateCard({ rowCount }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { hideToast } from '../ui/toasts';
 import { useAction } from '../ui/use-action';
-import { useAnswerSubmit } from './review-context';
+import { useAnswerSubmit } from './use-answer-submit';
 
 /**
  * Returns the ways to answer for `selection`, whose rows are `group`. `categorySheetProps` is false

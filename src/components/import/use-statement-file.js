@@ -1,19 +1,16 @@
-import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useServices } from '../../contexts/ServicesContext';
+import { useRef } from 'react';
 import { checkStatementFile } from '../../lib/import/statement/file-checks';
 import {
   checkUsableRows,
   parseStatementTable,
   readStatementTable,
 } from '../../lib/import/parse-statement';
-import { useAction } from '../ui/use-action';
+import { usePickedFile } from '../app/use-picked-file';
 import { yieldToRenderer } from '../ui/yield-to-renderer';
 import { usePlanFactory } from './use-plan-factory';
 
 const READ_ERROR_MESSAGE =
   'The file couldn’t be read. If it’s in a cloud drive, download it to your phone and try again.';
-const NO_FILE = {};
 
 /**
  * Picks and reads a statement, and writes nothing. `file` is `{}` before a choice. It then has a
@@ -21,10 +18,8 @@ const NO_FILE = {};
  * `statement` with a `plan` that is null until the user confirms ambiguous columns.
  */
 export function useStatementFile(period) {
-  const { pickFile } = useServices();
   const createPlan = usePlanFactory(period);
-  const { runAction } = useAction();
-  const [file, setFile] = useState(NO_FILE);
+  const { file, setFile, clearFile, openPicker, refuseFile } = usePickedFile(READ_ERROR_MESSAGE);
   const activeFileRef = useRef(null);
 
   async function readFile(pickedFile) {
@@ -58,26 +53,21 @@ export function useStatementFile(period) {
       setFile({ name, table, statement, plan });
     } catch (error) {
       if (!isCancelled()) {
-        const refusal = error.userMessage ?? READ_ERROR_MESSAGE;
-        setFile({ name, refusal });
-        AccessibilityInfo.announceForAccessibility(refusal);
+        refuseFile(name, error);
       }
     }
   }
 
   function chooseFile() {
-    runAction(async () => {
-      const pickedFile = await pickFile();
-      if (pickedFile) {
-        // Not awaited, so that another file can be chosen while a cancelled read is still pending.
-        readFile(pickedFile);
-      }
-    }, READ_ERROR_MESSAGE);
+    openPicker(pickedFile => {
+      // Not awaited, so that another file can be chosen while a cancelled read is still pending.
+      readFile(pickedFile);
+    });
   }
 
   function cancelReading() {
     activeFileRef.current = null;
-    setFile(NO_FILE);
+    clearFile();
   }
 
   /** Starts a new plan. Rejects with an AppError when `mapping` gives no usable row. */

@@ -1,6 +1,5 @@
 import { RowCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { Tile } from '../ui/Tile';
+import { LinkRow } from '../ui/LinkRow';
 import { useManualEntryAction } from './use-manual-entry-action';
 
 /** The card at the end of a workspace `section` that adds a manual entry to a draft. */
@@ -11,15 +10,7 @@ export function ManualEntryLink({ period, section }) {
   }
   return (
     <RowCard>
-      <ListRow
-        aria-label={label}
-        accessibilityHint={description}
-        leading={<Tile icon={icon} tone="neutral" />}
-        title={label}
-        subtitle={description}
-        hasChevron
-        onPress={onPress}
-      />
+      <LinkRow icon={icon} tone="neutral" title={label} subtitle={description} onPress={onPress} />
     </RowCard>
   );
 }

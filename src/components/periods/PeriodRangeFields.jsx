@@ -7,16 +7,15 @@ import {
   listFinancialYearRanges,
   moveToFinancialYear,
 } from '../../lib/schemas/period-form';
+import { toOptions } from '../forms/choice-options';
 import { Field, FieldMessage } from '../forms/Field';
 import { SegmentedField } from '../forms/SegmentedField';
 import { SelectField } from '../forms/SelectField';
 import { useChoiceField } from '../forms/use-choice-field';
 import { RangeOption } from './RangeOption';
 
-const LENGTH_OPTIONS = [
-  { value: 'quarterly', label: 'Quarter' },
-  { value: 'monthly', label: 'Month' },
-];
+const LENGTH_NAMES = { quarterly: 'Quarter', monthly: 'Month' };
+const LENGTH_OPTIONS = toOptions(LENGTH_NAMES);
 
 /** The financial year and its quarters or months. Each change is checked against `otherPeriods`. */
 export function PeriodRangeFields({ otherPeriods, hasLengthChoice }) {
@@ -31,7 +30,7 @@ export function PeriodRangeFields({ otherPeriods, hasLengthChoice }) {
     error,
     isReadOnly,
   } = useChoiceField({ name: 'startDate', onChange: validateRange });
-  const { label } = LENGTH_OPTIONS.find(option => option.value === cycle);
+  const label = LENGTH_NAMES[cycle];
 
   return (
     <>
@@ -56,7 +55,7 @@ export function PeriodRangeFields({ otherPeriods, hasLengthChoice }) {
               key={range.startDate}
               range={range}
               isSelected={isDateInRange(startDate, range)}
-              isTaken={otherPeriods.some(period => areRangesOverlapping(period, range))}
+              isOverlapping={otherPeriods.some(period => areRangesOverlapping(period, range))}
               hasError={Boolean(error)}
               isDisabled={isReadOnly}
               onPress={() => selectValue(range.startDate)}

@@ -17,13 +17,13 @@ const MIN_WIDTH = 158;
 const SELECTED_ICON = { source: CircleCheck, color: 'primary' };
 const INVALID_ICON = { source: CircleAlert, color: 'error' };
 
-/** One quarter or month to choose. A taken one can be selected, so that the form can say why not. */
-export function RangeOption({ range, isSelected, isTaken, hasError, isDisabled, onPress }) {
+/** One quarter or month to choose. An overlapping one can be selected, so that its error shows. */
+export function RangeOption({ range, isSelected, isOverlapping, hasError, isDisabled, onPress }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const dueDate = calculateDueDate(range, useRateTable());
   const name = formatPeriodName(range);
-  const caption = isTaken ? 'Already added' : `Due ${formatDate(dueDate)}`;
+  const caption = isOverlapping ? 'Already added' : `Due ${formatDate(dueDate)}`;
   return (
     <Touchable
       role="radio"
@@ -34,12 +34,12 @@ export function RangeOption({ range, isSelected, isTaken, hasError, isDisabled, 
       style={[
         styles.option,
         { flexBasis: MIN_WIDTH * fontScale },
-        (isTaken || isDisabled) && styles.unavailable,
+        (isOverlapping || isDisabled) && styles.unavailable,
         isSelected && (hasError ? styles.invalid : styles.selected),
       ]}
     >
       <View style={styles.texts}>
-        <AppText variant="label" color={isTaken ? 'secondaryText' : 'text'}>
+        <AppText variant="label" color={isOverlapping ? 'secondaryText' : 'text'}>
           {name}
         </AppText>
         <AppText variant="caption" color="secondaryText">
@@ -47,7 +47,7 @@ export function RangeOption({ range, isSelected, isTaken, hasError, isDisabled, 
         </AppText>
       </View>
       {isSelected && <Icon {...(hasError ? INVALID_ICON : SELECTED_ICON)} />}
-      {!isSelected && !isTaken && !isDisabled && <Icon source={Circle} color="outline" />}
+      {!isSelected && !isOverlapping && !isDisabled && <Icon source={Circle} color="outline" />}
     </Touchable>
   );
 }

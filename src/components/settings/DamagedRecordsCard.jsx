@@ -6,7 +6,7 @@ import { useToday } from '../../contexts/ServicesContext';
 import { buildFileName } from '../../lib/file-names';
 import { useShare } from '../app/use-share';
 import { RowCard } from '../ui/Card';
-import { SettingsRow } from './SettingsRow';
+import { LinkRow } from '../ui/LinkRow';
 
 /** Offers the quarantined text as a file. Renders nothing while there is none. */
 export function DamagedRecordsCard() {
@@ -38,7 +38,7 @@ export function DamagedRecordsCard() {
   }
   return (
     <RowCard>
-      <SettingsRow
+      <LinkRow
         icon={TriangleAlert}
         tone="warning"
         title="Export damaged records"

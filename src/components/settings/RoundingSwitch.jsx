@@ -10,7 +10,7 @@ export function RoundingSwitch() {
   const { updateSettings } = useRepositories();
   const storedValue = useRoundSummary();
   const { runAction, isRunning } = useAction();
-  // A native switch moves back unless its `value` changes at once, before the write completes.
+  // The switch shows `pendingValue` until the write completes, so that it responds at once.
   const [pendingValue, setPendingValue] = useState(storedValue);
 
   function saveValue(roundSummary) {

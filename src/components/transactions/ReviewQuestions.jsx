@@ -54,7 +54,7 @@ function QuestionRow({ reason, line, isPending, onPress }) {
   );
 }
 
-/** What a bank row left unanswered, ticked off as the form answers it. Renders nothing otherwise. */
+/** An imported line's review reasons, each pending or answered. Renders nothing without any. */
 export function ReviewQuestions({ period, line, pendingReasons }) {
   const navigation = useNavigation();
   const reasons = REVIEW_REASONS.filter(

@@ -7,7 +7,7 @@ import { BusinessUseField } from './BusinessUseField';
 import { ReceiptGstFields } from './ReceiptGstFields';
 import { getRefundWording } from './transaction-wording';
 
-/** Receipt GST, business use and refund: in the open when the category asks, else under More options. */
+/** Receipt GST, business use and refund: shown if the category needs them, else under More options. */
 export function TransactionOptions({ values, gstBasis }) {
   const { kind, categoryId, businessUsePercent, receiptGst, hasFullGst, refundType } = values;
   const { hasGst, hasBusinessUse, asksBusinessUse, asksReceiptGst } = getFieldVisibility(values);

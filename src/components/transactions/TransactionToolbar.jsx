@@ -46,5 +46,4 @@ export function TransactionToolbar({ selection, onImport }) {
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.sm, marginBottom: -spacing.xs },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  chips: { gap: spacing.sm },
 });

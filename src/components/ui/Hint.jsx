@@ -4,7 +4,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** A line of small print after an icon. */
+/** A caption after an icon. */
 export function Hint({ icon = Info, color = 'secondaryText', children }) {
   return (
     <View style={styles.hint}>

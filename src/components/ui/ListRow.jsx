@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 /** The screen's and the row's padding, and a tile. */
 const RESERVED_WIDTH = 124;
-/** The next two are at the default text size. */
+// Both widths are in points at the default text size.
 const MIN_TITLE_WIDTH = 96;
 const VALUE_CHARACTER_WIDTH = 8.5;
 

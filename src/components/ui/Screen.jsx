@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { closeScreen } from './close-screen';
 import { IconButton } from './IconButton';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -19,19 +20,12 @@ export function Screen({
 }) {
   const navigation = useNavigation();
 
-  function leaveScreen() {
-    // A second tap during the transition would otherwise close the previous screen too.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   const header = (
     <View style={styles.header}>
       <IconButton
         icon={hasCloseButton ? X : ChevronLeft}
         label={hasCloseButton ? 'Close' : 'Back'}
-        onPress={leaveScreen}
+        onPress={() => closeScreen(navigation)}
       />
       <View style={styles.titles}>
         <AppText

@@ -5,7 +5,7 @@ import { RowCard } from './Card';
 
 const TITLE_WIDTHS = ['62%', '48%', '70%', '54%', '66%'];
 
-/** Stands in for a gradient card and its list while they load. */
+/** The placeholder for a gradient card and its list while they load. */
 export function SkeletonRows() {
   const styles = useStyles();
   return (

@@ -8,7 +8,7 @@ import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
 import { Icon } from './Icon';
-import { moveToastToTop } from './toasts';
+import { hideToast, moveToastToTop } from './toasts';
 import { Touchable } from './Touchable';
 
 function ToastCard({ message, action, isError }) {
@@ -16,7 +16,7 @@ function ToastCard({ message, action, isError }) {
   const textColor = isError ? 'onError' : 'onToast';
 
   function runAction() {
-    Toast.hide();
+    hideToast();
     action.onPress();
   }
 

@@ -1,6 +1,7 @@
+import { MAX_FONT_SCALE } from '../../theme/tokens';
+
 /** The mean width of a bold digit or separator, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
-const MAX_FONT_SCALE = 2;
 
 /** Returns the font size and text scale limit at which `text` fits `maxWidth` points on one line. */
 export function fitAmountFont(text, preferredFontSize, maxWidth) {

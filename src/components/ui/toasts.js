@@ -12,7 +12,8 @@ function clearVisibleToast() {
   visibleToast = null;
 }
 
-function presentToast(type, message, visibilityTime, action, bottomOffset) {
+function presentToast(type, message, { action, bottomOffset }) {
+  const visibilityTime = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
   const position = Keyboard.isVisible() ? 'top' : 'bottom';
   visibleToast = {
     type,
@@ -37,7 +38,7 @@ export function moveToastToTop() {
 
 /** `action` is an optional `{ label, onPress }`. */
 export function showToast(message, action) {
-  presentToast('info', message, action ? LONG_DURATION_MS : SHORT_DURATION_MS, action);
+  presentToast('info', message, { action });
 }
 
 export function hideToast() {
@@ -45,7 +46,7 @@ export function hideToast() {
 }
 
 export function showErrorMessage(message, action) {
-  presentToast('error', message, LONG_DURATION_MS, action);
+  presentToast('error', message, { action });
 }
 
 /** Shows an AppError's `userMessage`, or `fallbackMessage` for any other error. */
@@ -65,11 +66,5 @@ export function showUndoToast(message, undoChange, { bottomOffset } = {}) {
       showErrorToast(error, 'Couldn’t undo that.', { label: 'Try again', onPress: runUndo });
     }
   }
-  presentToast(
-    'info',
-    message,
-    LONG_DURATION_MS,
-    { label: 'Undo', onPress: runUndo },
-    bottomOffset,
-  );
+  presentToast('info', message, { action: { label: 'Undo', onPress: runUndo }, bottomOffset });
 }

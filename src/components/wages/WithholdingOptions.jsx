@@ -15,8 +15,8 @@ const MISSING_TABLE_HINT =
   'Tallyroo has no tax table for this date. Copy the amount from the payslip.';
 
 /**
- * The payee type, study loan and override under More options. The withheld amount moves into the
- * open when no table applies. `preview` comes from `previewPay`.
+ * The payee type, study loan and override under More options. The withheld amount is shown
+ * outside it when no table applies. `preview` comes from `previewPay`.
  */
 export function WithholdingOptions({ preview }) {
   const { isTableMissing, isEdited, tableCents } = preview;

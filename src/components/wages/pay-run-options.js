@@ -1,10 +1,9 @@
 import { formatCents, formatDollars } from '../../lib/money';
+import { toOptions } from '../forms/choice-options';
 
-export const FREQUENCY_OPTIONS = [
-  { value: 'weekly', label: 'Weekly' },
-  { value: 'fortnightly', label: 'Fortnightly' },
-  { value: 'monthly', label: 'Monthly' },
-];
+const FREQUENCY_NAMES = { weekly: 'Weekly', fortnightly: 'Fortnightly', monthly: 'Monthly' };
+
+export const FREQUENCY_OPTIONS = toOptions(FREQUENCY_NAMES);
 
 export const PAYEE_OPTIONS = [
   { value: 'resident', label: 'Australian resident', hint: 'As on their TFN declaration.' },
@@ -34,10 +33,6 @@ export const PAYEE_OPTIONS = [
   },
 ];
 
-function getFrequencyLabel(frequency) {
-  return FREQUENCY_OPTIONS.find(({ value }) => value === frequency).label;
-}
-
 export function getPayeeOption(payeeType) {
   return PAYEE_OPTIONS.find(({ value }) => value === payeeType);
 }
@@ -46,7 +41,7 @@ export function getPayeeOption(payeeType) {
 export function formatPaySettings({ frequency, payeeType, taxFreeThreshold, hasStudyLoan }) {
   const thresholdText = taxFreeThreshold ? 'Threshold' : 'No threshold';
   return [
-    getFrequencyLabel(frequency),
+    FREQUENCY_NAMES[frequency],
     getPayeeOption(payeeType).shortLabel ?? thresholdText,
     hasStudyLoan && 'Study loan',
   ]

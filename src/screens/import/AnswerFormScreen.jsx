@@ -1,7 +1,8 @@
 import { FigureField } from '../../components/forms/FigureField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
-import { useAnswerSubmit, useSelectedGroup } from '../../components/import/review-context';
+import { useAnswerSubmit } from '../../components/import/use-answer-submit';
+import { useSelectedGroup } from '../../components/import/use-selected-group';
 import { BusinessUseField } from '../../components/transactions/BusinessUseField';
 import { RowCard } from '../../components/ui/Card';
 import { Hint } from '../../components/ui/Hint';

@@ -10,6 +10,7 @@ import { SelectField } from '../../components/forms/SelectField';
 import { MappingPreview } from '../../components/import/MappingPreview';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { closeScreen } from '../../components/ui/close-screen';
 import { useDialogs } from '../../components/ui/DialogProvider';
 import { IconButton } from '../../components/ui/IconButton';
 import {
@@ -55,9 +56,7 @@ export function ColumnsScreen({ file, hasAnswers, onApply, onChooseFile }) {
       }
       await onApply(mapping);
     }
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { STACK_OPTIONS } from '../../components/app/stack-options';
 import { ReviewContext } from '../../components/import/review-context';
 import { AnswerFormScreen } from './AnswerFormScreen';
 import { PayeeGroupScreen } from './PayeeGroupScreen';
@@ -9,9 +10,7 @@ export const ReviewStack = createNativeStackNavigator();
 export function ReviewNavigator({ review, children }) {
   return (
     <ReviewContext value={review}>
-      <ReviewStack.Navigator
-        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-      >
+      <ReviewStack.Navigator screenOptions={STACK_OPTIONS}>
         {children}
         <ReviewStack.Screen name="PayeeGroup" component={PayeeGroupScreen} />
         <ReviewStack.Screen name="PayeeRow" component={PayeeGroupScreen} />

@@ -7,6 +7,7 @@ import { useReview } from '../../components/import/review-context';
 import { FinalisedBanner } from '../../components/periods/FinalisedBanner';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
+import { closeScreen } from '../../components/ui/close-screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Hint } from '../../components/ui/Hint';
 import { Screen } from '../../components/ui/Screen';
@@ -53,7 +54,7 @@ export function StoredGroupsScreen({ navigation }) {
   );
   const footer = isComplete && (
     <ActionBar>
-      <Button label="Done" onPress={() => navigation.isFocused() && navigation.goBack()} />
+      <Button label="Done" onPress={() => closeScreen(navigation)} />
     </ActionBar>
   );
   return (

@@ -8,11 +8,11 @@ import { BackupBusinessSheet } from '../../components/backup/BackupBusinessSheet
 import { BackupDateCard } from '../../components/backup/BackupDateCard';
 import { SplitBackupSheet } from '../../components/backup/SplitBackupSheet';
 import { useBackup } from '../../components/backup/use-backup';
-import { SettingsRow } from '../../components/settings/SettingsRow';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Card';
 import { Hint } from '../../components/ui/Hint';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useBusinesses, useSettings } from '../../contexts/RecordsContext';
@@ -52,14 +52,14 @@ export function BackupScreen({ navigation }) {
         />
         <RowCard>
           {hasBusinesses && (
-            <SettingsRow
+            <LinkRow
               icon={Store}
               title="Back up one business"
               subtitle="To send to your bookkeeper or client"
               onPress={() => setIsChoosingBusiness(true)}
             />
           )}
-          <SettingsRow
+          <LinkRow
             icon={ArchiveRestore}
             title="Restore a backup"
             subtitle="See what will change first"

@@ -7,7 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 
 export function RestoreScreen({ navigation }) {
   const { file, chooseFile } = useRestoreFile();
-  const { name, preview, losses } = file ?? {};
+  const { name, preview, losses } = file;
 
   function returnHome() {
     if (navigation.isFocused()) {

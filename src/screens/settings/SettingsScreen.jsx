@@ -7,7 +7,7 @@ import { AboutFooter } from '../../components/settings/AboutFooter';
 import { DamagedRecordsCard } from '../../components/settings/DamagedRecordsCard';
 import { DeleteAllButton } from '../../components/settings/DeleteAllButton';
 import { RoundingSwitch } from '../../components/settings/RoundingSwitch';
-import { SettingsRow } from '../../components/settings/SettingsRow';
+import { LinkRow } from '../../components/ui/LinkRow';
 import { RowSection } from '../../components/ui/RowSection';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { TabScreen } from '../../components/ui/TabScreen';
@@ -30,7 +30,7 @@ export function SettingsScreen({ navigation }) {
       <ScrollBody>
         <DamagedRecordsCard />
         <RowSection title="Your records">
-          <SettingsRow
+          <LinkRow
             icon={ArchiveRestore}
             title="Back up and restore"
             subtitle={describeLastBackup(lastBackupAt)}
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }) {
         </RowSection>
         <RowSection title="Calculations">
           <RoundingSwitch />
-          <SettingsRow
+          <LinkRow
             icon={Landmark}
             title="Rates"
             subtitle={`Version ${rateTable.version}\n${formatRateDates(getEffectiveDates(rateTable))}`}
@@ -48,7 +48,7 @@ export function SettingsScreen({ navigation }) {
         </RowSection>
         <MissingRatesBanner />
         <RowSection title="About">
-          <SettingsRow
+          <LinkRow
             icon={BookOpen}
             title="Help"
             subtitle="Your first BAS, and every label"

@@ -14,6 +14,7 @@ import { TransactionRow } from '../../components/transactions/TransactionRow';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { closeScreen } from '../../components/ui/close-screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
@@ -87,7 +88,7 @@ function TrackedFinding({ period, lines, findings, findingId }) {
   return (
     <ScrollBody>
       <EmptyState icon={BadgeCheck} title="That’s sorted" message="Nothing is left to check here.">
-        <Button label="Done" onPress={() => navigation.isFocused() && navigation.goBack()} />
+        <Button label="Done" onPress={() => closeScreen(navigation)} />
       </EmptyState>
     </ScrollBody>
   );

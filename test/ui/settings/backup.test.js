@@ -18,8 +18,8 @@ async function shareBackup(buttonName) {
   await screen.findByText(/^Sharing closed/, { includeHiddenElements: true });
 }
 
-function listSharedBusinessNames({ share }) {
-  return share.mock.calls.map(([text]) => JSON.parse(text).businesses.map(({ name }) => name));
+function listSharedBusinessNames({ shareText }) {
+  return shareText.mock.calls.map(([text]) => JSON.parse(text).businesses.map(({ name }) => name));
 }
 
 test('shares every business in one dated file', async () => {
@@ -28,7 +28,7 @@ test('shares every business in one dated file', async () => {
   await shareBackup('Back up everything');
 
   expect(listSharedBusinessNames(services)).toEqual([['Wattle Lane Joinery', 'Redgum Haulage']]);
-  expect(services.share.mock.lastCall[1]).toEqual({
+  expect(services.shareText.mock.lastCall[1]).toEqual({
     fileName: 'Tallyroo-backup-2027-01-08.json',
     mimeType: 'application/json',
   });
@@ -66,7 +66,7 @@ test.each([
 
 test('records no backup when sharing fails', async () => {
   const { services } = await renderBackup();
-  services.share.mockRejectedValueOnce(new Error('disk is full'));
+  services.shareText.mockRejectedValueOnce(new Error('disk is full'));
 
   await pressButton('Back up everything');
 
@@ -81,7 +81,7 @@ test('shares nothing when a period cannot be read', async () => {
   await pressButton('Back up everything');
 
   expect(await screen.findByText(/no backup was made/)).toBeOnTheScreen();
-  expect(services.share).not.toHaveBeenCalled();
+  expect(services.shareText).not.toHaveBeenCalled();
 });
 
 describe('a backup that leaves out an unreadable period', () => {
@@ -101,7 +101,7 @@ describe('a backup that leaves out an unreadable period', () => {
   });
 
   test('says so in the preview of a restore', async () => {
-    services.setNextPickedFile({ text: services.share.mock.lastCall[0] });
+    services.setNextPickedFile({ text: services.shareText.mock.lastCall[0] });
 
     await pressButton('Restore a backup');
     await pressButton('Choose file');

@@ -90,7 +90,7 @@ describe('a backup that lacks one of the two sales on the phone', () => {
   beforeEach(async () => {
     await pressButton('Back up everything');
     await screen.findByText(/^Sharing closed/);
-    const olderBackup = JSON.parse(services.share.mock.lastCall[0]);
+    const olderBackup = JSON.parse(services.shareText.mock.lastCall[0]);
     olderBackup.periodRecords[0].transactions.pop();
     await chooseText(JSON.stringify(olderBackup));
   });

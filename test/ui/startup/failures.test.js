@@ -90,7 +90,7 @@ describe('a damaged page', () => {
 
     await pressButton('Export damaged records');
 
-    expect(services.share).toHaveBeenCalledWith(expect.stringContaining(DAMAGED_TEXT), {
+    expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(DAMAGED_TEXT), {
       fileName: 'Tallyroo-damaged-records-2027-01-08.txt',
       mimeType: 'text/plain',
     });

@@ -23,7 +23,7 @@ test('shares every row of the screen as plain text', async () => {
 
   await shareAs('Plain text');
 
-  const [sharedText] = services.share.mock.lastCall;
+  const [sharedText] = services.shareText.mock.lastCall;
   expect(sharedText.split('\n')).toEqual(expect.arrayContaining(expectedLines));
 });
 
@@ -42,7 +42,7 @@ test('shares a CSV of the lines', async () => {
 
   await shareAs('CSV spreadsheet');
 
-  expect(services.share).toHaveBeenCalledWith(expect.stringContaining('Sale,Kitchen shelves'), {
+  expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('Sale,Kitchen shelves'), {
     fileName: 'BAS-Wattle-Lane-Joinery-Oct-Dec-2026-draft.csv',
     mimeType: 'text/csv',
   });
@@ -71,7 +71,7 @@ test.each([
 ])('shows a toast and changes nothing after %s', async (_caseName, error, expectedMessage) => {
   const { services, readStoredRecords } = await renderSummary({ period });
   const expectedRecords = await readStoredRecords();
-  services.share.mockRejectedValueOnce(error);
+  services.shareText.mockRejectedValueOnce(error);
 
   await shareAs('Plain text');
 

@@ -1,7 +1,8 @@
-import { ListRow } from '../ui/ListRow';
-import { Tile } from '../ui/Tile';
+import { ListRow } from './ListRow';
+import { Tile } from './Tile';
 
-export function SettingsRow({ icon, tone, title, subtitle, onPress }) {
+/** A row with an icon and a chevron, which opens a screen or a sheet. */
+export function LinkRow({ icon, tone, title, subtitle, onPress }) {
   return (
     <ListRow
       aria-label={title}
