@@ -30,8 +30,8 @@ export function ImportScreen({ navigation, route }) {
   async function commitPlan() {
     hideToast();
     await yieldToRenderer();
-    const { inputs, importRules } = buildImportChanges(plan);
-    const { undoChange } = await saveLines(periodId, 'transactions', inputs, { importRules });
+    const { inputs, ...options } = buildImportChanges(plan);
+    const { undoChange } = await saveLines(periodId, 'transactions', inputs, options);
     showUndoToast(`Imported ${formatCount(summary.rowCount, 'row')}`, undoChange);
     leaveWithoutPrompt(() => navigation.popTo('Workspace', { periodId, section: 'gst' }));
   }

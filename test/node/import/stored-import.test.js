@@ -1,10 +1,10 @@
 import rateTable from '../../../src/data/rate-table.json';
-import { answerImportPlan, buildImportChanges } from '../../../src/lib/import/plan/import-plan';
 import { parseStatement } from '../../../src/lib/import/parse-statement';
+import { answerImportPlan, buildImportChanges } from '../../../src/lib/import/plan/import-plan';
 import { answerStoredLines } from '../../../src/lib/import/review/stored-review';
 import { summariseTotals } from '../../../src/lib/tax/summary';
 import { openWithPeriod } from '../storage/repository-setup';
-import { buildCategoryAnswer, buildPlan, buildRow } from './import-builders';
+import { answerLargestGroup, buildCategoryAnswer, buildPlan, buildRow } from './import-builders';
 import { readSample } from './statement-samples';
 
 const CATEGORY_IDS_BY_GROUP_KEY = {
@@ -57,5 +57,52 @@ test('answering stored payouts completes the summary', async () => {
   expect(getSummary(setup)).toMatchObject({
     labels: { G1: 110_00, '1A': 10_00, '1B': 3_00 },
     isComplete: true,
+  });
+});
+
+describe('an $80 payout imported again after its sale was deleted and its $30 fee line kept', () => {
+  const rows = [buildRow('UBER BV', 80_00)];
+  let setup, feeLine;
+
+  function buildFeesAnswer(feeCents) {
+    return { type: 'fees', feeCents };
+  }
+
+  async function importRows(existingTransactions, ...answers) {
+    const plan = buildPlan(rows, { period: setup.getPeriod(), existingTransactions });
+    await saveChanges(setup, buildImportChanges(answerLargestGroup(plan, ...answers)));
+    return setup.readTransactions();
+  }
+
+  beforeEach(async () => {
+    setup = await openWithPeriod();
+    const lines = await importRows([], buildFeesAnswer(30_00));
+    feeLine = lines[1];
+    await setup.saveTransactions([], { removedIds: [lines[0].id] });
+  });
+
+  test.each([
+    ['the same fees', [30_00], [110_00, 30_00]],
+    ['other fees', [40_00], [120_00, 40_00]],
+    ['no fees', [0], [80_00]],
+    ['no fees and then other fees', [0, 40_00], [120_00, 40_00]],
+  ])('replaces the fee line when given %s', async (_, fees, expectedAmounts) => {
+    const lines = await importRows([feeLine], ...fees.map(buildFeesAnswer));
+
+    expect(lines.map(line => line.amount)).toEqual(expectedAmounts);
+  });
+
+  test('keeps the fee line when the payout is left out after its fees are given', async () => {
+    const omission = { type: 'inclusion', isIncluded: false };
+
+    expect(await importRows([feeLine], buildFeesAnswer(40_00), omission)).toEqual([feeLine]);
+  });
+
+  test('refuses new fees when the fee line has moved to another period', async () => {
+    const movedLine = { ...feeLine, periodId: 'other-period' };
+
+    await expect(importRows([movedLine], buildFeesAnswer(40_00))).rejects.toMatchObject({
+      code: 'feeInOtherPeriod',
+    });
   });
 });

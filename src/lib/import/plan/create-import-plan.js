@@ -37,6 +37,7 @@ function createDrafts(
   const needsInvoiceDate = period.gstBasis === 'accrual';
   const fieldsByPayee = new Map();
   const drafts = [];
+  const storedFeesBySaleKey = new Map();
 
   function categorisePayee({ direction, suggestion: { feeCategoryId }, groupKey }, hasKnownFees) {
     const facts = { direction, feeCategoryId, hasKnownFees, needsInvoiceDate };
@@ -52,6 +53,9 @@ function createDrafts(
     const fields = hasFee || storedFee ? categorisePayee(payee, true) : fieldsByPayee.get(payee);
     const draft = createDraft(row, { importId, importKey, payeeKey: payee.payeeKey }, fields);
     drafts.push(draft);
+    if (storedFee) {
+      storedFeesBySaleKey.set(importKey, storedFee);
+    }
     if (storedFee && !hasFee) {
       // The payout's sale was deleted and its fee line was kept, so the sale returns gross.
       draft.amount += storedFee.amount;
@@ -62,7 +66,7 @@ function createDrafts(
       drafts.push(createFeeDraft(draft, { feeCents: row.feeCents, payeeKey, choice }));
     }
   });
-  return drafts;
+  return { drafts, storedFeesBySaleKey };
 }
 
 /**
@@ -87,7 +91,11 @@ export function createImportPlan({
   }
   const choices = suggestRules([...payees], rules, period.businessId);
   const { rulesByGroupKey } = choices;
-  const drafts = createDrafts(entries, { ...source, rulesByGroupKey, feePayee });
+  const { drafts, storedFeesBySaleKey } = createDrafts(entries, {
+    ...source,
+    rulesByGroupKey,
+    feePayee,
+  });
   const alreadyImported = drafts.filter(({ importKey }) => copyKeys.has(importKey));
   const possibleDuplicates = findPossibleDuplicates(
     drafts.filter(({ importKey }) => !copyKeys.has(importKey)),
@@ -102,6 +110,8 @@ export function createImportPlan({
     transactions: drafts,
     possibleDuplicates,
     alreadyImported,
+    storedFeesBySaleKey,
+    replacedFeeSaleKeys: new Set(),
     omittedKeys: new Set(listKeysWithFees([...alreadyImported, ...duplicateDrafts])),
     outsidePeriodCount: rows.length - entries.length,
   };

@@ -1,12 +1,14 @@
+import { selectFeeSales } from '../review/answers';
 import { applyAnswer, listKeysWithFees, selectTransactions } from '../review/apply-answer';
-import { isFeeKey } from './import-keys';
+import { listPayeeGroups } from '../review/payee-groups';
 import {
   getGroupKey,
   getTransactionGroupKey,
   REMEMBERED_ANSWER_TYPES,
 } from '../rules/import-rules';
-import { listPayeeGroups } from '../review/payee-groups';
 import { findSuggestion } from '../rules/suggestions';
+import { isFeeKey } from './import-keys';
+import { draftStoredFees, listReplacedFeeIds } from './stored-fees';
 
 function excludeKeys(transactions, importKeys) {
   return importKeys.size === 0
@@ -74,11 +76,15 @@ function updateLinkedRefunds(plan, target, answer, rules) {
 
 /**
  * Returns the plan after `answer` for `target`; docs/statement-import.md lists both. Throws an
- * AppError when a typed amount is too high.
+ * AppError when a typed amount is too high, or fees would replace a line of another period.
  */
 export function answerImportPlan(plan, target, answer) {
   if (answer.type === 'inclusion') {
     return setInclusion(plan, target, answer.isIncluded);
+  }
+  if (answer.type === 'fees') {
+    const sales = selectFeeSales(selectTransactions(listIncluded(plan), target));
+    return recordAnswer(draftStoredFees(plan, sales), target, answer, 'user').plan;
   }
   const result = recordAnswer(plan, target, answer, 'user');
   return REMEMBERED_ANSWER_TYPES.includes(answer.type)
@@ -140,11 +146,11 @@ function shouldSaveRule({ rulesByGroupKey, sourcesByGroupKey, linkedRefundKeys }
   return findSuggestion(payeeKey, direction, payeeKey).categoryId === categoryId;
 }
 
-/** Returns { inputs, importRules } for one `saveLines` call. */
+/** Returns { inputs, removedIds, importRules } for one `saveLines` call. */
 export function buildImportChanges(plan) {
   const inputs = listIncluded(plan);
   const importRules = [...new Set(inputs.map(getTransactionGroupKey))]
     .filter(groupKey => shouldSaveRule(plan, groupKey))
     .map(groupKey => plan.rulesByGroupKey.get(groupKey));
-  return { inputs, importRules };
+  return { inputs, removedIds: listReplacedFeeIds(plan), importRules };
 }
