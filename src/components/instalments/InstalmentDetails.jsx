@@ -8,7 +8,6 @@ import { calculateInstalment } from '../../lib/tax/instalments';
 import { summariseTotals } from '../../lib/tax/summary';
 import { listSummaryRows } from '../../lib/tax/summary-rows';
 import { spacing } from '../../theme/tokens';
-import { UNKNOWN_AMOUNT_TEXT } from '../periods/LabelTotalsCard';
 import { CodeBadge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
@@ -57,7 +56,7 @@ export function InstalmentDetails({ period }) {
             leading={<CodeBadge code={row.code} />}
             title={row.name}
             subtitle={row.explanation}
-            value={row.code === 'T11' && row.isIncomplete ? UNKNOWN_AMOUNT_TEXT : row.displayText}
+            value={row.displayText}
             valueColor={row.value === null || row.isIncomplete ? 'warning' : 'text'}
             onPress={openForm}
           />

@@ -1,4 +1,3 @@
-import { calculateInstalment } from '../../lib/tax/instalments';
 import { LineList } from '../lines/LineList';
 import { ManualEntryLink } from '../manual-entries/ManualEntryLink';
 import { useManualEntries } from '../manual-entries/use-manual-entries';
@@ -8,14 +7,9 @@ import { NoInstalment } from './NoInstalment';
 
 export function InstalmentsSection({ period, lines }) {
   const manualEntries = useManualEntries(lines, 'instalments');
-  const isFigureMissing = calculateInstalment(period).missingLabelCodes.length > 0;
   const header = (
     <>
-      <LabelTotalsCard
-        period={period}
-        codes={manualEntries.length > 0 ? ['5A', '5B'] : ['5A']}
-        unknownCodes={isFigureMissing ? ['5A'] : []}
-      />
+      <LabelTotalsCard period={period} codes={manualEntries.length > 0 ? ['5A', '5B'] : ['5A']} />
       {period.instalmentMethod === 'none' ? (
         <NoInstalment period={period} />
       ) : (

@@ -3,15 +3,13 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getLabel } from '../../lib/bas-labels';
-import { formatCents } from '../../lib/money';
 import { summariseTotals } from '../../lib/tax/summary';
+import { formatLabelAmount } from '../../lib/tax/summary-rows';
 import { sizes } from '../../theme/tokens';
 import { HeroCard, HeroFigure, HeroStats } from '../ui/HeroCard';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { LabelHelpSheet } from './LabelHelpSheet';
-
-export const UNKNOWN_AMOUNT_TEXT = 'Not known';
 
 function TotalsCard({ totals, extraStats }) {
   if (totals.length + extraStats.length === 1) {
@@ -35,16 +33,15 @@ function TotalsCard({ totals, extraStats }) {
 
 /**
  * A section's running totals, in cents, for the money labels `codes`. A tap explains each label.
- * Those in `unknownCodes` show no amount. `extraStats` are `{ label, value }` figures that are not
- * on the BAS.
+ * `extraStats` are `{ label, value }` figures that are not on the BAS.
  */
-export function LabelTotalsCard({ period, codes, unknownCodes = [], extraStats = [] }) {
+export function LabelTotalsCard({ period, codes, extraStats = [] }) {
   const navigation = useNavigation();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const { labels } = summariseTotals(period, period.lineTotals, { roundSummary: false });
+  const summary = summariseTotals(period, period.lineTotals, { roundSummary: false });
   const totals = codes.map(code => ({
     ...getLabel(code),
-    value: unknownCodes.includes(code) ? UNKNOWN_AMOUNT_TEXT : formatCents(labels[code]),
+    value: formatLabelAmount(code, summary),
   }));
   const openHelp = () => setIsHelpOpen(true);
 

@@ -1,6 +1,5 @@
 import { sumBy } from '../../lib/arrays';
 import { formatCents } from '../../lib/money';
-import { formatSummaryAmount } from '../../lib/tax/summary-rows';
 import { formatCount } from '../../lib/text';
 import { RowSection } from '../ui/RowSection';
 import { LabelRow } from './LabelRow';
@@ -22,19 +21,15 @@ function listAmounts({ contributions, steps, droppedCents }) {
 }
 
 /** The arithmetic from a label's parts to its value. A component calls `onOpenLabel(code)`. */
-export function WorkingSums({ working, isRounded, onOpenLabel }) {
+export function WorkingSums({ working, onOpenLabel }) {
   const amounts = listAmounts(working);
   if (amounts.length + working.components.length === 0) {
     return null;
   }
   return (
     <RowSection title="How it adds up">
-      {working.components.map(({ code, name, cents }) => (
-        <LabelRow
-          key={code}
-          row={{ code, name, valueText: formatSummaryAmount(cents, { isRounded }) }}
-          onPress={() => onOpenLabel(code)}
-        />
+      {working.components.map(({ code, name, valueText }) => (
+        <LabelRow key={code} row={{ code, name, valueText }} onPress={() => onOpenLabel(code)} />
       ))}
       {amounts.map(({ description, explanation, cents }) => (
         <LabelRow

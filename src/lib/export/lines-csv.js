@@ -42,14 +42,16 @@ function listInstalmentRows({ period, summary }) {
   if (sourceLabelCode === null) {
     return [];
   }
+  const isFinished = missingLabelCodes.length === 0;
+  const amountCents = isFinished ? summary.labels['5A'] : null;
   const row = {
     date: period.endDate,
     type: 'PAYG instalment',
     description: formatLabelName(sourceLabelCode),
-    amountCents: summary.labels['5A'],
-    labelCents: { '5A': summary.labels['5A'] },
+    amountCents,
+    labelCents: { '5A': amountCents },
     statementName: null,
-    problem: missingLabelCodes.length > 0 ? 'Not finished' : null,
+    problem: isFinished ? null : 'Not finished',
   };
   return [row];
 }

@@ -6,7 +6,12 @@ import { EFFECT_VISITORS, getWithholdingMonth, WITHHOLDING_LABEL_CODES } from '.
 import { sumLines } from './line-totals';
 import { isWithholdingMonthOnBas, summariseTotals } from './summary';
 import { describeStatementMonths } from './summary-notes';
-import { buildSummaryRow, formatSummaryAmount, PERIOD_FIELDS_BY_CODE } from './summary-rows';
+import {
+  buildSummaryRow,
+  formatLabelAmount,
+  formatSummaryAmount,
+  PERIOD_FIELDS_BY_CODE,
+} from './summary-rows';
 
 const OPPOSITE_GST_CODES = { '1A': '1B', '1B': '1A' };
 
@@ -66,12 +71,17 @@ function listSteps(row, period, lineTotals, summary) {
 function listComponents(code, period, summary) {
   function buildComponent(componentCode) {
     const { name } = getLabel(componentCode);
-    return { code: componentCode, name, cents: summary.labels[componentCode] };
+    const valueText = formatLabelAmount(componentCode, summary);
+    return { code: componentCode, name, cents: summary.labels[componentCode], valueText };
   }
   if (code === '9') {
     const totalCodes = summary.netCents < 0 ? ['8B', '8A'] : ['8A', '8B'];
     const [largerTotal, smallerTotal] = totalCodes.map(buildComponent);
-    return [largerTotal, { ...smallerTotal, cents: 0 - smallerTotal.cents }];
+    const cents = 0 - smallerTotal.cents;
+    return [
+      largerTotal,
+      { ...smallerTotal, cents, valueText: formatSummaryAmount(cents, summary) },
+    ];
   }
   if (code === '5A') {
     const { sourceLabelCode } = calculateInstalment(period);
@@ -84,7 +94,7 @@ function listComponents(code, period, summary) {
  * Returns the label's summary row, which includes its `formula`, plus how its value arises:
  *
  * - `contributions`: `[{ lineType, line, labelCode, cents }]`. See `describeContribution`.
- * - `components`: `[{ code, name, cents }]`, the labels that a derived label is made of.
+ * - `components`: `[{ code, name, cents, valueText }]`, the labels that a derived label is made of.
  * - `steps`: `[{ description, cents }]`, amounts that are typed, multiplied, moved or clamped.
  * - `sumCents`: the total of those three signed lists. Null when the label has no amount.
  * - `droppedCents`: `sumCents` less the label's value. Null when the label has no amount.

@@ -35,21 +35,34 @@ export function getNetDirection(netCents) {
   return netCents < 0 ? 'refund' : 'payable';
 }
 
+/** Any other incomplete label still has the sum of its known amounts. */
+function isAmountUnknown(code, summary) {
+  return ['T11', '5A'].includes(code) && summary.incompleteLabels.includes(code);
+}
+
+/** Formats a money label of `summary`, or gives `Not known` for an unfinished instalment. */
+export function formatLabelAmount(code, summary) {
+  return isAmountUnknown(code, summary)
+    ? 'Not known'
+    : formatSummaryAmount(summary.labels[code], summary);
+}
+
 function getLabelValue({ code, valueType }, period, summary, isInUse) {
   const field = PERIOD_FIELDS_BY_CODE[code];
   const dependsOnMethod = Boolean(field) || code === 'T11';
-  if ((dependsOnMethod && !isInUse) || (field && period[field] == null)) {
+  const isEmpty = Boolean(field) && period[field] == null;
+  if ((dependsOnMethod && !isInUse) || isEmpty || isAmountUnknown(code, summary)) {
     return null;
   }
   return valueType === 'money' ? summary.labels[code] : period[field];
 }
 
-function formatLabelValue({ valueType }, value, summary, isInUse) {
-  if (value === null) {
+function formatLabelValue({ code, valueType }, value, summary, isInUse) {
+  if (value === null && !isAmountUnknown(code, summary)) {
     return isInUse ? 'Not entered' : 'Not used';
   }
   if (valueType === 'money') {
-    return formatSummaryAmount(value, summary);
+    return formatLabelAmount(code, summary);
   }
   return valueType === 'percent' ? `${value}%` : String(value);
 }

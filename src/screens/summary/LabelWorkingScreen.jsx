@@ -59,7 +59,7 @@ function LabelWorking({ period, lines, code, statementRange }) {
   const header = (
     <>
       <WorkingHeader working={working} period={period} />
-      <WorkingSums working={working} isRounded={roundSummary} onOpenLabel={openComponent} />
+      <WorkingSums working={working} onOpenLabel={openComponent} />
       {isEmpty && <Hint>Nothing in this period adds to this label.</Hint>}
     </>
   );

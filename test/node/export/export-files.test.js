@@ -61,3 +61,9 @@ test('names a file by business, period and status, without path characters', () 
 
   expect(fileName).toBe('BAS-Jo-Co-Oct-Dec-2026-draft.txt');
 });
+
+test('the text gives an unfinished instalment no amount', () => {
+  const { text } = createTextFile(buildExportInput({ period: { instalmentMethod: 'amount' } }));
+
+  expect(text).toContain('5A PAYG instalment: Not known (incomplete)');
+});

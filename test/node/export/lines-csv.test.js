@@ -79,6 +79,12 @@ test('marks an unfinished instalment', () => {
   ]);
 });
 
+test('leaves the amount of an unfinished instalment empty', () => {
+  expect(exportRows({ period: { instalmentMethod: 'amount' } })).toMatchObject([
+    { Amount: '', '5A PAYG instalment': '' },
+  ]);
+});
+
 test('orders lines by date', () => {
   const transactions = [buildSale({ date: '2026-12-01' }), buildSale({ date: '2026-10-05' })];
 

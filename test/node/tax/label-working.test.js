@@ -70,6 +70,12 @@ test('shows the income and rate behind T11', () => {
   ]);
 });
 
+test('shows an unfinished instalment as not known among the components of 8A', () => {
+  const { components } = buildWorking('8A', { period: { instalmentMethod: 'amount' } });
+
+  expect(components.find(({ code }) => code === '5A').valueText).toBe('Not known');
+});
+
 test('subtracts 8A from 8B for a refund', () => {
   const transactions = [buildSale(), buildPurchase({ amount: 330_00 })];
 

@@ -56,6 +56,9 @@ test.each([
   ['T11', 'Not used', {}],
   ['5A', '$0', {}],
   ['T1', 'Not entered', { period: { instalmentMethod: 'rate' } }],
+  ['T11', 'Not known', { period: { instalmentMethod: 'rate', instalmentRate: 5 } }],
+  ['5A', 'Not known', { period: { instalmentMethod: 'amount' } }],
+  ['T11', '$0', { period: VARIED_RATE }],
   ['9', '$10 payable', { transactions: [buildSale()] }],
   ['9', '$10 refund', { transactions: [buildPurchase()] }],
 ])('displays %s as "%s"', (code, expectedText, records) => {
