@@ -40,3 +40,8 @@ export function groupBySection(rows) {
     rows: rows.filter(row => row.section === section.id),
   })).filter(section => section.rows.length > 0);
 }
+
+/** Formats a label as a title: `1A · GST on sales`. */
+export function formatLabelTitle(code) {
+  return `${code} · ${getLabel(code).name}`;
+}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useToday } from '../../contexts/ServicesContext';
+import { selectDefaultPeriodIds } from '../../lib/compare/label-comparison';
 import { formatPeriodName } from '../../lib/period-dates';
 import { FieldRow } from '../forms/Field';
 import { FormBody } from '../forms/FormBody';
@@ -16,13 +17,6 @@ const TABS = [
   { value: 'years', label: 'Year totals' },
 ];
 
-/** A period in progress has only part of its lines, so the two newest ended periods come first. */
-function getDefaultSelection(periods, today) {
-  const endedPeriods = periods.filter(period => period.endDate < today);
-  const [toPeriod, fromPeriod] = endedPeriods.length > 1 ? endedPeriods : periods;
-  return { fromId: fromPeriod?.id, toId: toPeriod.id };
-}
-
 /**
  * `periods` are newest first and not empty.
  * With one period, `emptyState` replaces the comparison of labels.
@@ -30,7 +24,7 @@ function getDefaultSelection(periods, today) {
 export function ComparisonTabs({ periods, emptyState }) {
   const [tab, setTab] = useState('labels');
   const today = useToday();
-  const form = useForm({ defaultValues: getDefaultSelection(periods, today) });
+  const form = useForm({ defaultValues: selectDefaultPeriodIds(periods, today) });
   const { fromId, toId } = useWatch({ control: form.control });
   const selectedPeriods = useMemo(
     () => [fromId, toId].flatMap(periodId => periods.filter(({ id }) => id === periodId)),

@@ -3,7 +3,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { sumBy } from '../../lib/arrays';
-import { mergeSpending } from '../../lib/compare/spending-comparison';
+import { hasUnknownSpending, mergeSpending } from '../../lib/compare/spending-comparison';
 import { formatCents } from '../../lib/money';
 import { formatPeriodName } from '../../lib/period-dates';
 import { spacing } from '../../theme/tokens';
@@ -17,10 +17,6 @@ import { Hint } from '../ui/Hint';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { SpendingRow } from './SpendingRow';
 import { useCategorySpending } from './use-category-spending';
-
-function hasUnknownSpending(period) {
-  return period.hasDamagedRecords || period.lineTotals.reviewCount > 0;
-}
 
 /** Charts the purchases of `periods`, a memoised array of one or two. */
 export function SpendingComparison({ periods }) {

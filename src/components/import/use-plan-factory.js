@@ -1,6 +1,6 @@
 import { useBusinessPeriods, useRepositories } from '../../contexts/RecordsContext';
 import { useRateTable, useServices } from '../../contexts/ServicesContext';
-import { createImportPlan } from '../../lib/import/plan/create-import-plan';
+import { createImportPlan, listSearchedPeriods } from '../../lib/import/plan/create-import-plan';
 
 /** Returns the async `createPlan(rows)`, which reads the rules and stored lines that a plan needs. */
 export function usePlanFactory(period) {
@@ -10,9 +10,7 @@ export function usePlanFactory(period) {
   const businessPeriods = useBusinessPeriods(period.businessId);
 
   return async function createPlan(rows) {
-    // An imported line whose date was edited may have moved to an adjacent period.
-    const periodIndex = businessPeriods.findIndex(({ id }) => id === period.id);
-    const searchedPeriods = businessPeriods.slice(Math.max(periodIndex - 1, 0), periodIndex + 2);
+    const searchedPeriods = listSearchedPeriods(period, businessPeriods);
     const periodLines = await Promise.all(searchedPeriods.map(({ id }) => readLines(id)));
     return createImportPlan({
       rows,

@@ -5,8 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { formatLabelName } from '../../lib/bas-labels';
 import { calculateInstalment } from '../../lib/tax/instalments';
-import { summariseTotals } from '../../lib/tax/summary';
-import { listSummaryRows } from '../../lib/tax/summary-rows';
+import { listInstalmentRows } from '../../lib/tax/summary-rows';
 import { spacing } from '../../theme/tokens';
 import { CodeBadge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
@@ -15,11 +14,6 @@ import { PillButton } from '../ui/Pill';
 import { RowSection } from '../ui/RowSection';
 import { InstalmentMonthHint } from './InstalmentMonthHint';
 import { useInstalmentActions } from './use-instalment-actions';
-
-function listInstalmentRows(period) {
-  const summary = summariseTotals(period, period.lineTotals, { roundSummary: false });
-  return listSummaryRows(period, summary).filter(row => row.isInUse && row.code.startsWith('T'));
-}
 
 /** The labels of a period's instalment, and what is left to confirm or enter. */
 export function InstalmentDetails({ period }) {

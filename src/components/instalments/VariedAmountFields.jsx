@@ -2,9 +2,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useFormContext } from 'react-hook-form';
 import { useBusinessPeriods } from '../../contexts/RecordsContext';
 import { formatCents, formatDollars, formatFieldAmount } from '../../lib/money';
-import { getQuarterNumber } from '../../lib/period-dates';
 import { amountSchema, parseOrNull } from '../../lib/schemas/field-schemas';
-import { suggestVariedAmount, sumEarlierInstalments } from '../../lib/tax/instalments';
+import {
+  getYearToDatePercent,
+  suggestVariedAmount,
+  sumEarlierInstalments,
+} from '../../lib/tax/instalments';
 import { useFormBody } from '../forms/FormBody';
 import { MoneyField } from '../forms/TextField';
 import { Banner } from '../ui/Banner';
@@ -13,7 +16,7 @@ import { getLabelFieldProps } from './label-field-props';
 function VariedAmountSuggestion(inputs) {
   const { setValue } = useFormContext();
   const suggestedCents = suggestVariedAmount(inputs);
-  const yearPercent = 25 * getQuarterNumber(inputs.endDate);
+  const yearPercent = getYearToDatePercent(inputs.endDate);
 
   function applySuggestion() {
     setValue('variedAmount', formatFieldAmount(suggestedCents), {

@@ -1,4 +1,4 @@
-import { getLabel } from '../../lib/bas-labels';
+import { formatLabelTitle } from '../../lib/bas-labels';
 import { PERIOD_FIELDS_BY_CODE } from '../../lib/tax/summary-rows';
 
 const HINT_BY_CODE = {
@@ -15,7 +15,7 @@ const HINT_BY_CODE = {
 export function getLabelFieldProps(code) {
   return {
     name: PERIOD_FIELDS_BY_CODE[code],
-    label: `${code} · ${getLabel(code).name}`,
+    label: formatLabelTitle(code),
     hint: HINT_BY_CODE[code],
   };
 }

@@ -1,4 +1,4 @@
-import { getLabel } from '../../lib/bas-labels';
+import { formatLabelTitle, getLabel } from '../../lib/bas-labels';
 
 const HINT_BY_LABEL = {
   '1A': 'GST you owe from a correction or adjustment to an earlier BAS.',
@@ -19,7 +19,6 @@ export function getManualEntryHint(code) {
 /** Returns `{ value, label }` for each label of `section` that takes manual entries. */
 export function listManualEntryOptions(section) {
   return Object.keys(HINT_BY_LABEL)
-    .map(getLabel)
-    .filter(label => label.section === section)
-    .map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+    .filter(code => getLabel(code).section === section)
+    .map(code => ({ value: code, label: formatLabelTitle(code) }));
 }

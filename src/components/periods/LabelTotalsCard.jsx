@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { getLabel } from '../../lib/bas-labels';
+import { formatLabelTitle, getLabel } from '../../lib/bas-labels';
 import { summariseTotals } from '../../lib/tax/summary';
 import { formatLabelAmount } from '../../lib/tax/summary-rows';
 import { sizes } from '../../theme/tokens';
@@ -13,9 +13,9 @@ import { LabelHelpSheet } from './LabelHelpSheet';
 
 function TotalsCard({ totals, extraStats }) {
   if (totals.length + extraStats.length === 1) {
-    const [{ code, name, value }] = totals;
+    const [{ code, value }] = totals;
     return (
-      <HeroCard title={`${code} · ${name}`}>
+      <HeroCard title={formatLabelTitle(code)}>
         <HeroFigure value={value} />
       </HeroCard>
     );

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useRateTable, useToday } from '../../contexts/ServicesContext';
-import { getLabel } from '../../lib/bas-labels';
+import { formatLabelTitle, getLabel } from '../../lib/bas-labels';
 import { describeDueDate } from '../../lib/periods/due-date-text';
 import { calculateDueDate } from '../../lib/tax/due-dates';
 import { describeIncompleteFigures } from '../../lib/tax/summary-notes';
@@ -16,14 +16,14 @@ export function NetAmountCard({ period, summary }) {
   const styles = useStyles();
   const dueDate = calculateDueDate(period, useRateTable());
   const today = useToday();
-  const { code, name, valueText, direction, subRow } = buildSummaryRow('9', period, summary);
+  const { code, valueText, direction, subRow } = buildSummaryRow('9', period, summary);
   const stats = ['8A', '8B'].map(totalCode => ({
     label: `${totalCode} ${getLabel(totalCode).name}`,
     value: formatSummaryAmount(summary.labels[totalCode], summary),
   }));
 
   return (
-    <HeroCard title={`${code} · ${name}`} tag={describeDueDate(dueDate, today)}>
+    <HeroCard title={formatLabelTitle(code)} tag={describeDueDate(dueDate, today)}>
       <HeroFigure value={valueText} suffix={direction} />
       {subRow && (
         <AppText variant="captionStrong" color="onGradient">

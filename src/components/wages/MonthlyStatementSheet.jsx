@@ -1,5 +1,6 @@
 import { getLabel } from '../../lib/bas-labels';
 import { formatDollars } from '../../lib/money';
+import { listMonthLabelCodes } from '../../lib/tax/withholding-months';
 import { AppText } from '../ui/AppText';
 import { CodeBadge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
@@ -7,7 +8,7 @@ import { Sheet, SheetBody } from '../ui/Sheet';
 
 /** One month's withholding `labels` in whole dollars, in the order of the ATO's form. */
 export function MonthlyStatementSheet({ title, dueText, labels, onDismiss }) {
-  const codes = ['W1', 'W2', ...['W4', 'W3'].filter(code => labels[code] > 0), 'W5'];
+  const codes = listMonthLabelCodes(labels);
   return (
     <Sheet title={title} onDismiss={onDismiss}>
       <SheetBody header={<AppText color="secondaryText">{dueText}</AppText>}>

@@ -68,3 +68,13 @@ export function describeNetChange(fromSummary, toSummary) {
     direction: describeNetDirection(fromSummary.netCents, toSummary.netCents),
   };
 }
+
+/**
+ * Returns the `{ fromId, toId }` to compare among `periods`, which are newest first. A period in
+ * progress has only part of its lines, so the two newest ended periods have priority.
+ */
+export function selectDefaultPeriodIds(periods, today) {
+  const endedPeriods = periods.filter(period => period.endDate < today);
+  const [toPeriod, fromPeriod] = endedPeriods.length > 1 ? endedPeriods : periods;
+  return { fromId: fromPeriod?.id, toId: toPeriod.id };
+}

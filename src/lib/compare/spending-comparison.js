@@ -23,3 +23,7 @@ export function mergeSpending(spendingLists) {
     }))
     .sort((first, second) => sumBars(second) - sumBars(first));
 }
+
+export function hasUnknownSpending(period) {
+  return period.hasDamagedRecords || period.lineTotals.reviewCount > 0;
+}

@@ -93,13 +93,18 @@ export function calculateInstalment(period, { roundSummary = true } = {}) {
   }
 }
 
+/** Returns the percentage of the year's tax that is due by the quarter that ends on `endDate`. */
+export function getYearToDatePercent(endDate) {
+  return 25 * getQuarterNumber(endDate);
+}
+
 /**
  * Returns the suggested T9 in whole-dollar cents for the period that ends on `endDate`.
  * `instalmentsSoFar` is net of 5B credits, as `sumEarlierInstalments` returns it.
  */
 export function suggestVariedAmount({ endDate, estimatedAnnualTax, instalmentsSoFar }) {
-  const quarterNumber = getQuarterNumber(endDate);
-  const yearToDateCents = multiplyByRatio(dropCents(estimatedAnnualTax), quarterNumber, 4, 'down');
+  const percent = getYearToDatePercent(endDate);
+  const yearToDateCents = multiplyByRatio(dropCents(estimatedAnnualTax), percent, 100, 'down');
   return dropCents(Math.max(yearToDateCents - instalmentsSoFar, 0));
 }
 

@@ -1,6 +1,7 @@
 import { BAS_LABELS, getLabel, groupBySection } from '../bas-labels';
 import { formatCents, formatDollars } from '../money';
 import { calculateInstalment, VARIATION_REASONS } from './instalments';
+import { summariseTotals } from './summary';
 
 /** The period field in which the user enters each instalment label. */
 export const PERIOD_FIELDS_BY_CODE = {
@@ -137,4 +138,15 @@ export function listStatementRows(statement, period, summary) {
   return BAS_LABELS.filter(({ code }) => code in statement.labels)
     .map(({ code }) => buildSummaryRow(code, period, statementSummary))
     .filter(row => isRowShown(row, statementSummary));
+}
+
+/** Returns the rows of the T labels that the period's instalment uses, with their cents. */
+export function listInstalmentRows(period) {
+  const summary = summariseTotals(period, period.lineTotals, { roundSummary: false });
+  return listSummaryRows(period, summary).filter(row => row.isInUse && row.code.startsWith('T'));
+}
+
+/** 5B is the only label of the instalments section that comes from lines. */
+export function isInstalmentFormLabel(code) {
+  return getLabel(code).section === 'instalments' && code !== '5B';
 }

@@ -22,3 +22,8 @@ export function listWithholdingMonths(period, rateTable) {
   };
   return [...statementMonths, basMonth];
 }
+
+/** Returns the codes to report for a month's `labels`, in the order of the ATO's form. */
+export function listMonthLabelCodes(labels) {
+  return ['W1', 'W2', ...['W4', 'W3'].filter(code => labels[code] > 0), 'W5'];
+}

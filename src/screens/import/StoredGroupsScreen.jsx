@@ -12,24 +12,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Hint } from '../../components/ui/Hint';
 import { Screen } from '../../components/ui/Screen';
 import { formatNumber } from '../../lib/decimal';
-import { countRows } from '../../lib/import/plan/import-plan';
+import { summariseReviewGroups } from '../../lib/import/review/stored-review';
 import { formatPeriodName } from '../../lib/period-dates';
 import { formatCount } from '../../lib/text';
 
-function summariseGroups(groups) {
-  const lines = groups.flatMap(group => group.transactions);
-  const { reviewCount, invoiceDateCount } = countRows(lines);
-  return {
-    lineCount: lines.length,
-    answeredCount: lines.length - reviewCount,
-    invoiceDateCount,
-    pendingPayeeCount: groups.filter(group => group.questions.length > 0).length,
-  };
-}
-
 export function StoredGroupsScreen({ navigation }) {
   const { period, groups } = useReview();
-  const summary = useMemo(() => summariseGroups(groups), [groups]);
+  const summary = useMemo(() => summariseReviewGroups(groups), [groups]);
   const { lineCount, answeredCount, invoiceDateCount, pendingPayeeCount } = summary;
   const isComplete = pendingPayeeCount === 0;
 

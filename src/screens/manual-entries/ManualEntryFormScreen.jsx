@@ -15,12 +15,13 @@ import { RowCard } from '../../components/ui/Card';
 import { useToday } from '../../contexts/ServicesContext';
 import { getLabel } from '../../lib/bas-labels';
 import { formatCents } from '../../lib/money';
-import { clampDateToRange, getRangeCycle } from '../../lib/period-dates';
+import { clampDateToRange } from '../../lib/period-dates';
 import { amountSchema, parseOrNull } from '../../lib/schemas/field-schemas';
 import {
   manualEntryFormSchema,
   toManualEntryFormValues,
 } from '../../lib/schemas/manual-entry-form';
+import { hasMonthlyStatements } from '../../lib/tax/summary';
 
 const DATE_HINT = 'Use a date in this period, so that it counts on this BAS.';
 const MONTHLY_DATE_HINT =
@@ -37,10 +38,7 @@ export function ManualEntryFormScreen() {
   const today = useToday();
   const entry = line ?? initialLine;
   const { section } = getLabel(entry.label);
-  const isMonthRequired =
-    section === 'wages' &&
-    period.withholdingCycle === 'monthly' &&
-    getRangeCycle(period) === 'quarterly';
+  const isMonthRequired = section === 'wages' && hasMonthlyStatements(period);
   const form = useSchemaForm(
     manualEntryFormSchema,
     toManualEntryFormValues({

@@ -12,10 +12,11 @@ import { CardList } from '../../components/ui/CardList';
 import { Hint } from '../../components/ui/Hint';
 import { usePeriod } from '../../contexts/RecordsContext';
 import { useRoundSummary } from '../../contexts/use-period-summary';
-import { getLabel } from '../../lib/bas-labels';
+import { formatLabelTitle } from '../../lib/bas-labels';
 import { sortByDate } from '../../lib/dates';
 import { buildLabelWorking } from '../../lib/tax/label-working';
 import { selectStatementRecords } from '../../lib/tax/statement-sections';
+import { isInstalmentFormLabel } from '../../lib/tax/summary-rows';
 
 function getContributionKey({ line }) {
   return line.id;
@@ -77,11 +78,8 @@ function LabelWorking({ period, lines, code, statementRange }) {
 export function LabelWorkingScreen({ navigation, route }) {
   const { periodId, code, statementRange } = route.params;
   const period = usePeriod(periodId);
-  const label = getLabel(code);
-  // 5B is the only label of its section that comes from lines.
-  const isFromInstalmentForm = label.section === 'instalments' && code !== '5B';
 
-  const footer = isFromInstalmentForm && (
+  const footer = isInstalmentFormLabel(code) && (
     <ActionBar>
       <Button
         label={period.status === 'draft' ? 'Edit instalment' : 'View instalment'}
@@ -93,7 +91,7 @@ export function LabelWorkingScreen({ navigation, route }) {
   return (
     <PeriodScreen
       period={{ ...period, ...statementRange }}
-      title={`${code} · ${label.name}`}
+      title={formatLabelTitle(code)}
       footer={footer}
     >
       <PeriodLinesLoader

@@ -116,3 +116,12 @@ export function createImportPlan({
     outsidePeriodCount: rows.length - entries.length,
   };
 }
+
+/**
+ * Returns the periods to search for rows that are already imported: `period` and its neighbours in
+ * the sorted `businessPeriods`, to which a line may have moved when its date was edited.
+ */
+export function listSearchedPeriods(period, businessPeriods) {
+  const periodIndex = businessPeriods.findIndex(({ id }) => id === period.id);
+  return businessPeriods.slice(Math.max(periodIndex - 1, 0), periodIndex + 2);
+}

@@ -1,3 +1,4 @@
+import { countRows } from '../plan/import-plan';
 import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answer';
 import { isClaimablePurchase, isReportedSale } from '../rules/categorise';
 import { indexRules } from '../rules/import-rules';
@@ -80,5 +81,16 @@ export function answerStoredLines(review, target, answer) {
     inputs: transactions.filter(transaction => !storedLines.has(transaction)),
     removedIds: importedLines.map(({ id }) => id).filter(id => !keptIds.has(id)),
     importRules: rules,
+  };
+}
+
+export function summariseReviewGroups(groups) {
+  const lines = groups.flatMap(group => group.transactions);
+  const { reviewCount, invoiceDateCount } = countRows(lines);
+  return {
+    lineCount: lines.length,
+    answeredCount: lines.length - reviewCount,
+    invoiceDateCount,
+    pendingPayeeCount: groups.filter(group => group.questions.length > 0).length,
   };
 }
