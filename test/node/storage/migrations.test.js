@@ -1,4 +1,5 @@
 // The format-1 fixtures stand for data on users' phones. Never regenerate them.
+import { LINE_TYPES } from '../../../src/lib/schemas/line-fields';
 import { MIGRATIONS } from '../../../src/storage/migrations';
 import { createFakeKeyValueStore } from '../../fakes/create-fake-key-value-store';
 import backupFixture from '../../fixtures/format-1-backup.json';
@@ -43,23 +44,29 @@ describe.each([
   ['a format 1 store', openStoreFixture],
   ['a format 1 backup', restoreBackupFixture],
 ])('%s', (_, openFixture) => {
-  test('opens with every kind of record', async () => {
+  test('opens with every field of every record', async () => {
     const { repositories } = await openFixture();
 
-    expect(await readAllRecords(repositories)).toMatchObject({
+    const { importRules, ...records } = await readAllRecords(repositories);
+
+    expect({ ...records, importRules: importRules.flat() }).toMatchObject({
       settings: { disclaimerAccepted: true, roundSummary: false },
-      businesses: [{ name: 'Wattle Lane Joinery' }],
-      periods: [{ status: 'finalised', lineTotals: { labelCents: { G1: 110_00, '1A': 110_00 } } }],
-      lines: [
-        {
-          transactions: [{ amount: 110_00, gstCents: 10_00 }],
-          payRuns: [{ gross: 1450_00 }],
-          fuelEntries: [{ litres: 100 }],
-          manualEntries: [{ label: '1A', amount: 100_00 }],
-        },
-      ],
-      importRules: [[{ payeeKey: 'timber yard' }]],
+      businesses: backupFixture.businesses,
+      periods: backupFixture.periodRecords.map(({ period }) => period),
+      lines: backupFixture.periodRecords.map(({ period, ...lines }) => lines),
+      importRules: backupFixture.importRules,
     });
+  });
+
+  test('opens with the totals of its lines', async () => {
+    const { repositories } = await openFixture();
+
+    const { periods } = await readAllRecords(repositories);
+
+    expect(periods.slice(0, 2).map(period => period.lineTotals.labelCents)).toEqual([
+      { G1: 110_00, '1A': 110_00, '1B': 0, '5B': 0, '7C': 0, '7D': 53_70 },
+      { G1: 2019_40, '1A': 167_00, '1B': 14_80, '5B': 60_00, '7C': 70_00, '7D': 368_38 },
+    ]);
   });
 
   test('is migrated exactly once', async () => {
@@ -67,6 +74,41 @@ describe.each([
 
     expect(await readDescriptionAfterRestart(keyValueStore)).toBe('Kitchen shelves (migrated)');
   });
+});
+
+// These fail when a stored field changes without a migration. Point them at the newest fixtures.
+describe('the current format', () => {
+  test('backs up the store fixture as the backup fixture', async () => {
+    const { repositories } = await openStoreFixture({ getNow: () => backupFixture.createdAt });
+
+    const [{ text }] = await repositories.createBackupFiles();
+
+    expect(JSON.parse(text)).toEqual(backupFixture);
+  });
+
+  test('restores the backup fixture with the totals of the store fixture', async () => {
+    const restored = await restoreBackupFixture();
+    const stored = await openStoreFixture();
+
+    expect(restored.repositories.getState().periods).toEqual(
+      stored.repositories.getState().periods,
+    );
+  });
+
+  test.each(LINE_TYPES)('saves %s with the fields that the fixtures have', async lineType => {
+    const { repositories } = await openStoreFixture();
+    const [line] = backupFixture.periodRecords[1][lineType];
+
+    const { savedLines } = await repositories.saveLines(line.periodId, lineType, [line]);
+
+    expect(savedLines).toEqual([line]);
+  });
+});
+
+test('a format 1 store keeps its quarantined text through a migration', async () => {
+  const { repositories } = await openStoreFixture({ migrations });
+
+  expect(await repositories.readDamagedText()).toContain('[{"kind":"sale","descr');
 });
 
 test('a migration that is interrupted at any write is applied exactly once', async () => {

@@ -3,7 +3,13 @@ import backup from '../../fixtures/format-1-backup.json';
 import { pressButton } from '../../support/user-actions';
 import { JOINERY, renderSettingsRow } from './settings-setup';
 
-const BACKUP_TEXT = JSON.stringify(backup);
+/** The fixture's first business, which has one rule and one period. */
+const BACKUP_TEXT = JSON.stringify({
+  ...backup,
+  businesses: backup.businesses.slice(0, 1),
+  importRules: backup.importRules.slice(0, 1),
+  periodRecords: backup.periodRecords.slice(0, 1),
+});
 
 let services, readStoredRecords;
 
