@@ -1,5 +1,5 @@
 import { createContext, use, useMemo, useState, useSyncExternalStore } from 'react';
-import { compareDates } from '../lib/dates';
+import { sortNewestFirst } from '../lib/period-dates';
 import { createRepositories } from '../storage/create-repositories';
 import { useRateTable, useServices } from './ServicesContext';
 import { useRetainedValue } from './use-retained-value';
@@ -55,10 +55,7 @@ export function usePeriod(periodId) {
 export function useBusinessPeriods(businessId) {
   const periods = usePeriods();
   return useMemo(
-    () =>
-      periods
-        .filter(period => period.businessId === businessId)
-        .sort((first, second) => compareDates(second.startDate, first.startDate)),
+    () => sortNewestFirst(periods.filter(period => period.businessId === businessId)),
     [periods, businessId],
   );
 }

@@ -8,3 +8,7 @@ const CATEGORIES_BY_ID = new Map(CATEGORIES.map(category => [category.id, catego
 export function findCategory(categoryId) {
   return CATEGORIES_BY_ID.get(categoryId) ?? null;
 }
+
+export function getCategoryShortName(categoryId) {
+  return findCategory(categoryId)?.shortName ?? 'No category';
+}

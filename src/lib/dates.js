@@ -76,3 +76,7 @@ export function sortByDate(items, getDate = item => item.date) {
 export function formatDate(date, style = 'full') {
   return format(toLocalNoon(date), DATE_STYLES[style]);
 }
+
+export function isSameYear(firstDate, secondDate) {
+  return splitDate(firstDate).year === splitDate(secondDate).year;
+}

@@ -1,8 +1,9 @@
+import { removeApostrophes } from './text';
+
 const MAX_PART_LENGTH = 40;
 
 function sanitisePart(part) {
-  return part
-    .replace(/['’]/g, '')
+  return removeApostrophes(part)
     .replace(/[^A-Za-z0-9À-ÖØ-öø-ž]+/g, '-')
     .slice(0, MAX_PART_LENGTH)
     .replace(/^-|-$/g, '');

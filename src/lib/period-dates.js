@@ -1,5 +1,5 @@
 // A range is any object with inclusive ISO `startDate` and `endDate`, such as a period.
-import { addDaysToDate, addMonthsToDate, formatDate, splitDate } from './dates';
+import { addDaysToDate, addMonthsToDate, compareDates, formatDate, splitDate } from './dates';
 
 const MONTH_COUNT_BY_CYCLE = { monthly: 1, quarterly: 3 };
 const FINANCIAL_YEAR_START_MONTH = 7;
@@ -83,4 +83,9 @@ export function formatPeriodName(range) {
   return getRangeCycle(range) === 'monthly'
     ? formatDate(range.startDate, 'monthYear')
     : `${formatShortPeriodName(range)} ${splitDate(range.endDate).year}`;
+}
+
+/** Returns a new array. */
+export function sortNewestFirst(ranges) {
+  return [...ranges].sort((first, second) => compareDates(second.startDate, first.startDate));
 }

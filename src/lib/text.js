@@ -12,8 +12,7 @@ export function formatList(phrases, conjunction) {
 
 /** Returns the first characters of the first two words, or the first two of a single word. */
 export function getInitials(name) {
-  const words = name
-    .replace(/['’]/g, '')
+  const words = removeApostrophes(name)
     .split(/[\s&+()"-]+/)
     .filter(Boolean);
   const characters = words.length > 1 ? words.map(word => [...word][0]) : [...(words[0] ?? name)];
@@ -23,4 +22,19 @@ export function getInitials(name) {
 /** Returns `text` in lower case with single spaces, for comparing typed names. */
 export function normaliseName(text) {
   return text.toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
+/** Returns the lower-case words of a search. An empty search has none. */
+export function listQueryWords(query) {
+  return normaliseName(query).split(' ').filter(Boolean);
+}
+
+/** Phone keyboards type either apostrophe. */
+export function removeApostrophes(text) {
+  return text.replace(/['’]/g, '');
+}
+
+/** Replaces each space with a no-break space. */
+export function preventLineBreaks(text) {
+  return text.replace(/ /g, '\u00a0');
 }

@@ -21,7 +21,11 @@ const LINE_TYPE_NAMES = {
 
 function findDuplicate(values) {
   const seenValues = new Set();
-  return values.find((value, index) => seenValues.add(value).size === index);
+  return values.find(value => {
+    const isDuplicate = seenValues.has(value);
+    seenValues.add(value);
+    return isDuplicate;
+  });
 }
 
 /** Returns `record` with the defaults of `schema` filled and unknown fields removed. */

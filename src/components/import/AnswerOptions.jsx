@@ -1,10 +1,7 @@
 import { sumBy } from '../../lib/arrays';
 import { findCategory } from '../../lib/categories';
-import {
-  hasFullGst,
-  listAnswerTypes,
-  selectReceiptPurchases,
-} from '../../lib/import/review/answers';
+import { hasFullGst, selectReceiptPurchases } from '../../lib/import/review/answer-selection';
+import { listAnswerTypes } from '../../lib/import/review/answers';
 import { formatCents } from '../../lib/money';
 import { formatPeriodName } from '../../lib/period-dates';
 import { formatCount } from '../../lib/text';

@@ -6,7 +6,7 @@ import {
   listFinancialYearOptions,
   listFinancialYearRanges,
   moveToFinancialYear,
-} from '../../lib/schemas/period-form';
+} from '../../lib/periods/financial-years';
 import { toOptions } from '../forms/choice-options';
 import { Field, FieldMessage } from '../forms/Field';
 import { SegmentedField } from '../forms/SegmentedField';

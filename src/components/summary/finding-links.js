@@ -1,4 +1,4 @@
-import { formatLineCount } from '../../lib/tax/checks/line-groups';
+import { formatLineCount } from '../../lib/line-count-text';
 import { formatCount } from '../../lib/text';
 
 export function formatFindingCount(findings) {

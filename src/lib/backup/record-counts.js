@@ -1,4 +1,5 @@
 import { sumBy } from '../arrays';
+import { formatEntryCount } from '../line-count-text';
 import { LINE_TYPES } from '../schemas/line-fields';
 import { formatCount } from '../text';
 
@@ -14,11 +15,7 @@ export function formatBusinessCount(businessCount) {
   return formatCount(businessCount, 'business', 'businesses');
 }
 
-export function formatLineCount(lineCount) {
-  return formatCount(lineCount, 'entry', 'entries');
-}
-
 /** Formats counts as `4 periods, 1,200 entries`. */
 export function formatRecordCounts({ periodCount, lineCount }) {
-  return `${formatCount(periodCount, 'period')}, ${formatLineCount(lineCount)}`;
+  return `${formatCount(periodCount, 'period')}, ${formatEntryCount(lineCount)}`;
 }

@@ -1,5 +1,6 @@
+import { formatEntryCount } from '../line-count-text';
 import { LINE_TYPES } from '../schemas/line-fields';
-import { countPeriodLines, formatLineCount } from './record-counts';
+import { countPeriodLines } from './record-counts';
 import { findFileRecords, listReplacedPeriods } from './replaced-periods';
 
 /** Fields of a period that the user does not enter, or that `status` already accounts for. */
@@ -37,8 +38,8 @@ function describeReplacement(period, storedLines, fileRecords) {
   );
   const isReopened = period.status === 'finalised' && fileRecords.period.status === 'draft';
   return [
-    deletedCount > 0 && `Loses ${formatLineCount(deletedCount)}.`,
-    overwrittenCount > 0 && `${formatLineCount(overwrittenCount)} will be overwritten.`,
+    deletedCount > 0 && `Loses ${formatEntryCount(deletedCount)}.`,
+    overwrittenCount > 0 && `${formatEntryCount(overwrittenCount)} will be overwritten.`,
     hasChangedFields && 'Its instalment or period details will be overwritten.',
     isReopened && 'Goes back to draft.',
   ]
@@ -48,7 +49,7 @@ function describeReplacement(period, storedLines, fileRecords) {
 
 function describeDeletion(period) {
   const lineCount = countPeriodLines(period);
-  const lineText = lineCount > 0 ? `, with its ${formatLineCount(lineCount)}` : '';
+  const lineText = lineCount > 0 ? `, with its ${formatEntryCount(lineCount)}` : '';
   return `The whole period will be deleted${lineText}.`;
 }
 

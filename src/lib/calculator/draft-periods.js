@@ -1,13 +1,10 @@
 import { groupBy } from '../arrays';
-import { compareDates } from '../dates';
-import { formatPeriodName } from '../period-dates';
-import { normaliseName } from '../text';
+import { formatPeriodName, sortNewestFirst } from '../period-dates';
+import { listQueryWords, normaliseName } from '../text';
 
 /** Returns `{ periodId, periodName, businessName }` for each draft, by business and then newest first. */
 export function listDraftPeriods(businesses, periods) {
-  const drafts = periods
-    .filter(period => period.status === 'draft')
-    .sort((first, second) => compareDates(second.startDate, first.startDate));
+  const drafts = sortNewestFirst(periods.filter(period => period.status === 'draft'));
   const draftsByBusinessId = groupBy(drafts, period => period.businessId);
   return businesses
     .filter(business => draftsByBusinessId.has(business.id))
@@ -23,7 +20,7 @@ export function listDraftPeriods(businesses, periods) {
 
 /** Returns the `drafts` whose business and period names contain every word of `query`. */
 export function searchDraftPeriods(drafts, query) {
-  const words = normaliseName(query).split(' ');
+  const words = listQueryWords(query);
   return drafts.filter(({ businessName, periodName }) => {
     const text = normaliseName(`${businessName} ${periodName}`);
     return words.every(word => text.includes(word));

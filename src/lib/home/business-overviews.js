@@ -1,18 +1,15 @@
 import { normaliseAbn } from '../abn';
 import { areArraysEqual, groupBy } from '../arrays';
-import { compareDates } from '../dates';
-import { normaliseName } from '../text';
+import { sortNewestFirst } from '../period-dates';
+import { normaliseName, removeApostrophes } from '../text';
 import { compareStatements, findNextStatement } from './next-statement';
 
-/** Phone keyboards type either apostrophe, and people search without it. */
 function toSearchText(text) {
-  return normaliseName(text).replace(/['’]/g, '');
+  return removeApostrophes(normaliseName(text));
 }
 
 function buildOverview(business, periods, calendar) {
-  const [latestPeriod = null, ...earlierPeriods] = [...periods].sort((first, second) =>
-    compareDates(second.startDate, first.startDate),
-  );
+  const [latestPeriod = null, ...earlierPeriods] = sortNewestFirst(periods);
   const nextStatement = findNextStatement(business, periods, calendar);
   return {
     id: business.id,

@@ -2,14 +2,9 @@
 // `range` is what it reports on and `periodRange` is the BAS period that holds its lines.
 // `period` is null until that period has been created.
 import { addDaysToDate, compareDates } from '../dates';
-import {
-  areRangesOverlapping,
-  getRangeForDate,
-  listMonthRanges,
-  shiftRange,
-} from '../period-dates';
+import { areRangesOverlapping, getRangeForDate, shiftRange } from '../period-dates';
 import { calculateDueDate } from '../tax/due-dates';
-import { hasMonthlyStatements } from '../tax/summary';
+import { listStatementRanges } from '../tax/summary';
 
 /** A statement stays first for as long as the online lodgment extension could apply. */
 const GRACE_DAY_COUNT = 14;
@@ -57,9 +52,7 @@ export function suggestPeriodRange(business, periods, { today, rateTable }) {
 
 function listStatements({ startDate, endDate, withholdingCycle }, period, { today, rateTable }) {
   const periodRange = { startDate, endDate };
-  const iasRanges = hasMonthlyStatements({ ...periodRange, withholdingCycle })
-    ? listMonthRanges(periodRange).slice(0, -1)
-    : [];
+  const iasRanges = listStatementRanges({ ...periodRange, withholdingCycle });
 
   function buildStatement(type, range) {
     const dueDate = calculateDueDate(range, rateTable);

@@ -1,17 +1,12 @@
 // The app cannot know what was lodged, so no text here calls a statement late or overdue.
-import { countDaysBetween, formatDate, splitDate } from '../dates';
+import { countDaysBetween, formatDate, isSameYear } from '../dates';
 import { formatCount } from '../text';
-
-function isSameYear(firstDate, secondDate) {
-  return splitDate(firstDate).year === splitDate(secondDate).year;
-}
 
 /** Gives `Due Thu 21 Jan` or `Due date was 28 Oct 2026`. The year of `today` is omitted. */
 export function describeDueDate(dueDate, today) {
-  const isYearOmitted = isSameYear(dueDate, today);
   return dueDate < today
-    ? `Due date was ${formatDate(dueDate, isYearOmitted ? 'dayMonth' : 'full')}`
-    : `Due ${formatDate(dueDate, isYearOmitted ? 'weekday' : 'weekdayFull')}`;
+    ? `Due date was ${formatShortDueDate(dueDate, today)}`
+    : `Due ${formatDate(dueDate, isSameYear(dueDate, today) ? 'weekday' : 'weekdayFull')}`;
 }
 
 /** Gives `21 Jan`, or `28 Oct 2026` outside the year of `today`. */

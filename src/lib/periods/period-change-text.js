@@ -1,7 +1,7 @@
 import { sumBy } from '../arrays';
+import { formatEntryCount, formatLineCount } from '../line-count-text';
 import { formatPeriodName, isDateInRange } from '../period-dates';
-import { formatLineCount } from '../tax/checks/line-groups';
-import { formatCount, formatList } from '../text';
+import { formatList } from '../text';
 
 /** Names everything that deleting `period` removes. */
 export function describePeriodDeletion({ status, lineTotals, instalmentMethod }) {
@@ -26,6 +26,6 @@ export function describeLinesOutsideRange(lines, range) {
   if (outsideCount === 0) {
     return null;
   }
-  const countText = formatCount(outsideCount, 'entry', 'entries');
+  const countText = formatEntryCount(outsideCount);
   return `${countText} would fall outside ${formatPeriodName(range)}. Entries keep their dates and still count on this BAS.`;
 }

@@ -1,8 +1,6 @@
-import { formatDate, splitDate } from '../dates';
+import { formatDate, isSameYear } from '../dates';
 import { isRateEffective } from '../tax/rate-dates';
-import { formatList } from '../text';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { formatList, preventLineBreaks } from '../text';
 
 const DATED_SERIES = [
   { field: 'fuelRates', name: 'fuel rates' },
@@ -27,9 +25,8 @@ export function getEffectiveDates(rateTable) {
 
 /** Formats dates as `3 Aug 2026 – 31 Jan 2027`, or `1 Jul – 2 Aug 2026` within one year. */
 export function formatRateDates({ from, to }) {
-  const isSameYear = splitDate(from).year === splitDate(to).year;
-  return [formatDate(from, isSameYear ? 'dayMonth' : 'full'), formatDate(to)]
-    .map(dateText => dateText.replace(/ /g, NO_BREAK_SPACE))
+  return [formatDate(from, isSameYear(from, to) ? 'dayMonth' : 'full'), formatDate(to)]
+    .map(preventLineBreaks)
     .join(' – ');
 }
 

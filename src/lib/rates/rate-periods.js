@@ -3,7 +3,7 @@ import { groupBy } from '../arrays';
 import { compareDates } from '../dates';
 import { formatDollars } from '../money';
 import { findFuelRate } from '../tax/fuel';
-import { calculateStandardGst } from '../tax/gst';
+import { calculateMaxCarGst } from '../tax/gst';
 
 function groupByDates(rates) {
   return [...groupBy(rates, rate => rate.from).values()]
@@ -33,7 +33,7 @@ export function listCarLimits(rateTable) {
   return rateTable.carLimits
     .map(limit => ({
       ...limit,
-      maxGstCents: calculateStandardGst({ amount: limit.limitCents, includesGst: true }, rateTable),
+      maxGstCents: calculateMaxCarGst(limit, rateTable),
     }))
     .reverse();
 }

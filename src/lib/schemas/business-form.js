@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 import { formatAbn, hasAbnLength, isValidAbn, normaliseAbn } from '../abn';
-
-const MAX_NAME_LENGTH = 80;
+import { cycleSchema, gstBasisSchema, MAX_BUSINESS_NAME_LENGTH } from './record-schemas';
 
 const abnSchema = z
   .string()
@@ -15,11 +14,11 @@ export const businessFormSchema = z.object({
     .string()
     .trim()
     .min(1, 'Enter the business name')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`),
+    .max(MAX_BUSINESS_NAME_LENGTH, `Use ${MAX_BUSINESS_NAME_LENGTH} characters or fewer`),
   abn: abnSchema,
-  gstBasis: z.enum(['cash', 'accrual']),
-  cycle: z.enum(['quarterly', 'monthly']),
-  withholdingCycle: z.enum(['quarterly', 'monthly']),
+  gstBasis: gstBasisSchema,
+  cycle: cycleSchema,
+  withholdingCycle: cycleSchema,
 });
 
 export function toBusinessFormValues({

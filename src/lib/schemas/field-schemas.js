@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import { isIsoDate } from '../dates';
 import { parseDecimal } from '../decimal';
 import { formatCents, MAX_AMOUNT_CENTS, parseAmount } from '../money';
-import { MAX_DESCRIPTION_LENGTH } from './line-fields';
+import { isBusinessUsePercent, MAX_DESCRIPTION_LENGTH } from './line-fields';
 
 const NEGATIVE_PATTERN = /^[\s$]*[-−–(]/;
 
@@ -69,10 +69,7 @@ export const optionalAmountSchema = createAmountSchema();
 export const businessUseSchema = z
   .string()
   .transform(text => parseDecimal(text.replace('%', ''), 2))
-  .refine(
-    percent => Number.isInteger(percent) && percent >= 1 && percent <= 100,
-    'Enter a whole number from 1 to 100',
-  );
+  .refine(isBusinessUsePercent, 'Enter a whole number from 1 to 100');
 
 /** The field holds an ISO date, or `''` until the user picks one. */
 export const dateSchema = z.string().refine(isIsoDate, 'Choose a date');

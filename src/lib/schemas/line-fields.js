@@ -3,6 +3,7 @@
 import { isIsoDate } from '../dates';
 import { MAX_AMOUNT_CENTS } from '../money';
 
+export const GST_STATUSES = ['taxable', 'gstFree', 'inputTaxed', 'excluded'];
 export const REVIEW_REASONS = ['category', 'receiptGst', 'fees', 'invoiceDate'];
 export const MAX_DESCRIPTION_LENGTH = 120;
 export const MAX_LITRES = 1_000_000;
@@ -16,6 +17,10 @@ function isDate(value) {
     validDates.add(value);
   }
   return validDates.has(value);
+}
+
+export function isBusinessUsePercent(value) {
+  return Number.isInteger(value) && value >= 1 && value <= 100;
 }
 
 const allowNull = isValid => value => value === null || isValid(value);
@@ -38,11 +43,11 @@ const FIELDS_BY_LINE_TYPE = {
     description: isText,
     amount: isCents,
     includesGst: isBoolean,
-    gstStatus: allowValues(['taxable', 'gstFree', 'inputTaxed', 'excluded']),
+    gstStatus: allowValues(GST_STATUSES),
     gstCents: isCents,
     categoryId: allowNull(isString),
     invoiceGstCents: allowNull(isCents),
-    businessUsePercent: value => Number.isInteger(value) && value >= 1 && value <= 100,
+    businessUsePercent: isBusinessUsePercent,
     refundType: allowValues([null, 'samePeriod', 'priorPeriod']),
     reviewReasons: value => Array.isArray(value) && value.every(isReviewReason),
     needsReview: isBoolean,

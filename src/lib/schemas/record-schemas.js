@@ -4,6 +4,7 @@ import { isIsoDate } from '../dates';
 import { MAX_AMOUNT_CENTS } from '../money';
 import { VARIATION_REASONS } from '../tax/instalments';
 
+export const MAX_BUSINESS_NAME_LENGTH = 80;
 const MAX_TIMESTAMP_MS = 8.64e15;
 
 /** A business or period id is used in storage keys and as a property name. */
@@ -11,8 +12,8 @@ const ownerIdSchema = z
   .string()
   .regex(/^[\w.-]{1,100}$/)
   .refine(id => !(id in Object.prototype));
-const cycleSchema = z.enum(['quarterly', 'monthly']);
-const gstBasisSchema = z.enum(['cash', 'accrual']);
+export const cycleSchema = z.enum(['quarterly', 'monthly']);
+export const gstBasisSchema = z.enum(['cash', 'accrual']);
 const optionalCentsSchema = z.number().int().min(0).max(MAX_AMOUNT_CENTS).nullable();
 const optionalPercentSchema = z.number().min(0).max(100).nullable();
 
@@ -26,7 +27,7 @@ export const settingsRecordSchema = z.object({
 
 export const businessRecordSchema = z.object({
   id: ownerIdSchema,
-  name: z.string().min(1).max(80),
+  name: z.string().min(1).max(MAX_BUSINESS_NAME_LENGTH),
   abn: z
     .string()
     .regex(/^\d{11}$/)

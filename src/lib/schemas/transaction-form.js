@@ -10,6 +10,7 @@ import {
   descriptionSchema,
   optionalAmountSchema,
 } from './field-schemas';
+import { GST_STATUSES } from './line-fields';
 
 const fieldsSchema = z.preprocess(
   resetHiddenValues,
@@ -20,7 +21,7 @@ const fieldsSchema = z.preprocess(
     description: descriptionSchema,
     categoryId: z.string().nullable(),
     date: dateSchema,
-    gstStatus: z.enum(['taxable', 'gstFree', 'inputTaxed', 'excluded']),
+    gstStatus: z.enum(GST_STATUSES),
     businessUsePercent: businessUseSchema,
     receiptGst: optionalAmountSchema,
     hasFullGst: z.boolean(),

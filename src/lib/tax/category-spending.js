@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from '../arrays';
-import { findCategory } from '../categories';
+import { getCategoryShortName } from '../categories';
 import { multiplyByRatio } from '../rounding';
 import { calculateInclusiveAmount } from './gst';
 
@@ -22,7 +22,7 @@ export function sumSpendingByCategory(transactions, rateTable) {
   return [...groupBy(purchases, purchase => purchase.categoryId ?? null)]
     .map(([categoryId, categoryPurchases]) => ({
       categoryId,
-      name: findCategory(categoryId)?.shortName ?? 'No category',
+      name: getCategoryShortName(categoryId),
       cents: sumBy(categoryPurchases, purchase => calculateSpentCents(purchase, rateTable)),
     }))
     .filter(({ cents }) => cents !== 0)

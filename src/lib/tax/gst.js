@@ -32,6 +32,11 @@ function findCarLimit(date, { carLimits }) {
   return carLimits.find(limit => date <= limit.to) ?? carLimits[carLimits.length - 1];
 }
 
+/** Returns the most GST, in cents, that can be claimed under a row of `rateTable.carLimits`. */
+export function calculateMaxCarGst({ limitCents }, rateTable) {
+  return calculateStandardGst({ amount: limitCents, includesGst: true }, rateTable);
+}
+
 function calculateChargedGst(transaction, rateTable) {
   if (transaction.gstStatus !== 'taxable') {
     return 0;
@@ -56,9 +61,7 @@ export function calculateGstSteps(transaction, rateTable) {
   }
   const isCar = transaction.categoryId === 'carPurchase';
   const carLimit = isCar ? findCarLimit(transaction.date, rateTable) : null;
-  const maxCents = isCar
-    ? calculateStandardGst({ amount: carLimit.limitCents, includesGst: true }, rateTable)
-    : Infinity;
+  const maxCents = isCar ? calculateMaxCarGst(carLimit, rateTable) : Infinity;
   const cappedCents = Math.min(chargedCents, maxCents);
   const gstCents = multiplyByRatio(cappedCents, transaction.businessUsePercent ?? 100, 100);
   return { chargedCents, carLimit, cappedCents, gstCents };

@@ -1,6 +1,10 @@
 import { sumBy } from '../arrays';
-import { compareDates } from '../dates';
-import { getFinancialYearStart, getQuarterNumber, isQuarterEnd } from '../period-dates';
+import {
+  getFinancialYearStart,
+  getQuarterNumber,
+  isQuarterEnd,
+  sortNewestFirst,
+} from '../period-dates';
 import { dropCents, multiplyByRatio, scaleToInteger } from '../rounding';
 import { getLabelRounder } from './label-rules';
 
@@ -129,9 +133,11 @@ export function isInstalmentPeriod({ endDate }) {
 
 /** Returns the latest period before `range` that ends a quarter, or null. */
 export function findPreviousInstalmentPeriod(range, businessPeriods) {
-  const [latestPeriod] = businessPeriods
-    .filter(period => period.endDate < range.startDate && isInstalmentPeriod(period))
-    .sort((first, second) => compareDates(second.endDate, first.endDate));
+  const [latestPeriod] = sortNewestFirst(
+    businessPeriods.filter(
+      period => period.endDate < range.startDate && isInstalmentPeriod(period),
+    ),
+  );
   return latestPeriod ?? null;
 }
 

@@ -96,8 +96,7 @@ function listComponents(code, period, summary) {
  * - `contributions`: `[{ lineType, line, labelCode, cents }]`. See `describeContribution`.
  * - `components`: `[{ code, name, cents, valueText }]`, the labels that a derived label is made of.
  * - `steps`: `[{ description, cents }]`, amounts that are typed, multiplied, moved or clamped.
- * - `sumCents`: the total of those three signed lists. Null when the label has no amount.
- * - `droppedCents`: `sumCents` less the label's value. Null when the label has no amount.
+ * - `droppedCents`: the total of those three signed lists less the label's value, or null without one.
  * - `note`: a sentence about lines that the label leaves out, or null.
  */
 export function buildLabelWorking(code, periodRecords, options) {
@@ -115,7 +114,6 @@ export function buildLabelWorking(code, periodRecords, options) {
     contributions,
     components,
     steps,
-    sumCents: hasAmount ? sumCents : null,
     droppedCents: hasAmount ? sumCents - row.value : null,
     note: row.section === 'wages' ? describeStatementMonths(summary) : null,
   };

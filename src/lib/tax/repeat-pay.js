@@ -8,7 +8,7 @@ function getMonthEnd(date) {
 }
 
 /** Returns the date `payCount` pays after `firstDate`. A month-end pay stays at month end. */
-export function addPaysToDate(firstDate, frequency, payCount) {
+function addPaysToDate(firstDate, frequency, payCount) {
   if (frequency !== 'monthly') {
     return addDaysToDate(firstDate, DAYS_PER_PAY[frequency] * payCount);
   }

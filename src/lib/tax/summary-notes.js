@@ -1,8 +1,8 @@
 // The sentences that accompany the figures on the summary screen and in its exports.
 import { formatLabelName } from '../bas-labels';
+import { formatLineCount } from '../line-count-text';
 import { formatPeriodName } from '../period-dates';
 import { formatCount } from '../text';
-import { formatLineCount } from './checks/line-groups';
 import { mayHaveOnlineExtension } from './due-dates';
 import { calculateInstalment } from './instalments';
 

@@ -11,6 +11,11 @@ export function hasMonthlyStatements(period) {
   return period.withholdingCycle === 'monthly' && getRangeCycle(period) === 'quarterly';
 }
 
+/** Returns the months of `period` that have their own instalment activity statement. */
+export function listStatementRanges(period) {
+  return hasMonthlyStatements(period) ? listMonthRanges(period).slice(0, -1) : [];
+}
+
 /** Returns true when the BAS itself reports the W amounts of `month` (`YYYY-MM`). */
 export function isWithholdingMonthOnBas(month, period) {
   return !hasMonthlyStatements(period) || period.endDate.startsWith(month);
@@ -49,8 +54,7 @@ function calculateLabels(period, lineTotals, roundSummary) {
 }
 
 function listMonthlyStatements(period, lineTotals, roundLabel) {
-  const monthRanges = hasMonthlyStatements(period) ? listMonthRanges(period).slice(0, -1) : [];
-  return monthRanges.map(range => {
+  return listStatementRanges(period).map(range => {
     const month = getWithholdingMonth(range.startDate, period);
     return { ...range, labels: calculateWithholdingLabels(lineTotals, [month], roundLabel) };
   });

@@ -1,5 +1,5 @@
 import { CATEGORIES, findCategory } from '../categories';
-import { normaliseName } from '../text';
+import { listQueryWords, normaliseName } from '../text';
 
 const RECENT_CATEGORY_COUNT = 5;
 
@@ -44,7 +44,7 @@ export function listRecentCategoryIds(transactions, kind) {
 
 /** Returns the non-empty `{ title, categories }` sections. A search omits the recent section. */
 export function listCategorySections({ direction, recentCategoryIds = [], query }) {
-  const queryWords = normaliseName(query).split(' ').filter(Boolean);
+  const queryWords = listQueryWords(query);
   const matches = CATEGORIES.filter(category => isCategoryMatch(category, queryWords));
   const createSection = (title, sectionDirection) => ({
     title,

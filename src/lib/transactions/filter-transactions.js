@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../categories';
 import { formatPlainAmount, parseAmount } from '../money';
-import { normaliseName } from '../text';
+import { listQueryWords } from '../text';
 
 /** An optional filter is offered only while it has a match. */
 const FILTERS = [
@@ -52,6 +52,6 @@ function createWordMatcher(word) {
 
 /** Keeps the transactions whose description, category or amount matches each word of `query`. */
 export function searchTransactions(transactions, query) {
-  const words = normaliseName(query).split(' ').filter(Boolean);
+  const words = listQueryWords(query);
   return words.reduce((matches, word) => matches.filter(createWordMatcher(word)), transactions);
 }

@@ -1,7 +1,7 @@
 import { ANSWER_HANDLERS } from '../import/review/answers';
 import { getDirection, isReportedSale } from '../import/rules/categorise';
 import { REVIEW_REASONS } from '../schemas/line-fields';
-import { getFeeKey } from '../import/plan/import-keys';
+import { getFeeKey } from '../import/import-keys';
 
 /** A category can raise a new question about a bank row, such as the fees of a rideshare payout. */
 function listReasonsAfterCategory(categoryId, { line, period, periodTransactions }) {

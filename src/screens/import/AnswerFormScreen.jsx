@@ -9,7 +9,7 @@ import { Hint } from '../../components/ui/Hint';
 import { ListRow } from '../../components/ui/ListRow';
 import { useDiscardGuard } from '../../components/ui/use-discard-guard';
 import { sumBy } from '../../lib/arrays';
-import { selectFeeSales, selectReceiptPurchases } from '../../lib/import/review/answers';
+import { selectFeeSales, selectReceiptPurchases } from '../../lib/import/review/answer-selection';
 import { formatCents } from '../../lib/money';
 import { ANSWER_FORM_SCHEMAS } from '../../lib/schemas/import-answer-form';
 import { formatCount } from '../../lib/text';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../lib/arrays';
+import { groupBy, sumBy } from '../../lib/arrays';
 import { getKeyCollection, parsePageKey, selectLivePages } from './page-keys';
 
 /** Tracks, in memory, every page key that the key-value store may hold. */
@@ -25,10 +25,7 @@ export function createKeyIndex(storedKeys) {
   }
 
   function countPages(commitNumber) {
-    let keyCount = 0;
-    keysByCollection.forEach(keys => {
-      keyCount += keys.length;
-    });
+    const keyCount = sumBy([...keysByCollection.values()], keys => keys.length);
     return keyCount - listUnusedVersions(commitNumber).length;
   }
 

@@ -1,4 +1,5 @@
-import { compareDates, sortByDate } from '../../lib/dates';
+import { sortByDate } from '../../lib/dates';
+import { sortNewestFirst } from '../../lib/period-dates';
 
 const RECENT_PERIOD_COUNT = 4;
 const RECENT_LINE_COUNT = 1000;
@@ -31,10 +32,9 @@ async function readLatestLines(store, period, lineType) {
 
 /** Returns up to `RECENT_LINE_COUNT` lines, newest first. `lineType` is 'transactions' or 'payRuns'. */
 export async function readRecentLines({ store }, businessId, lineType) {
-  const usedPeriods = store
-    .listPeriods(businessId)
-    .filter(period => period.lineTotals.lineCounts[lineType] > 0)
-    .sort((first, second) => compareDates(second.startDate, first.startDate));
+  const usedPeriods = sortNewestFirst(
+    store.listPeriods(businessId).filter(period => period.lineTotals.lineCounts[lineType] > 0),
+  );
   let recentLines = [];
   for (const period of usedPeriods.slice(0, RECENT_PERIOD_COUNT)) {
     if (recentLines.length < RECENT_LINE_COUNT) {

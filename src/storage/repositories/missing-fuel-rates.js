@@ -1,4 +1,4 @@
-import { findFuelRate } from '../../lib/tax/fuel';
+import { findFuelRate, isFuelRateMissing } from '../../lib/tax/fuel';
 import { getLineCollection } from '../collections';
 import { saveLines } from './line-writes';
 
@@ -9,7 +9,7 @@ async function fillPeriodRates(context, period) {
     await context.store.readLines(period.id);
   }
   const coveredEntries = fuelEntries.filter(
-    entry => entry.rateCentsPerLitre === null && findFuelRate(entry, context.rateTable) !== null,
+    entry => isFuelRateMissing(entry) && findFuelRate(entry, context.rateTable) !== null,
   );
   if (coveredEntries.length > 0) {
     await saveLines(context, period.id, 'fuelEntries', coveredEntries);

@@ -83,7 +83,9 @@ test('the working of a monthly statement’s label has the value of its row', ()
         buildLabelWorking(row.code, records, { roundSummary: false }),
       );
 
-      expect(workings.map(working => working.sumCents)).toEqual(rows.map(row => row.value));
+      expect(workings.map(working => working.value + working.droppedCents)).toEqual(
+        rows.map(row => row.value),
+      );
     }
   }, UNROUNDED_ARBITRARY);
 });

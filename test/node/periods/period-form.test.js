@@ -1,9 +1,8 @@
 import {
-  createPeriodFormSchema,
   listFinancialYearOptions,
   moveToFinancialYear,
-  toPeriodFormValues,
-} from '../../../src/lib/schemas/period-form';
+} from '../../../src/lib/periods/financial-years';
+import { createPeriodFormSchema, toPeriodFormValues } from '../../../src/lib/schemas/period-form';
 import { buildPeriod } from '../../builders';
 
 test('names the month that a quarter overlaps', () => {

@@ -37,7 +37,7 @@ test.each(BAS_LABELS.filter(label => label.valueType === 'money'))(
   },
 );
 
-test('gives each line’s signed contribution, their sum and the cents dropped', () => {
+test('gives each line’s signed contribution and the cents dropped', () => {
   const sale = buildSale({ amount: 118_80 });
   const refund = buildSale({ amount: 22_00, refundType: 'samePeriod' });
 
@@ -46,7 +46,7 @@ test('gives each line’s signed contribution, their sum and the cents dropped',
       { line: sale, cents: 10_80 },
       { line: refund, cents: -2_00 },
     ],
-    sumCents: 8_80,
+    value: 8_00,
     droppedCents: 80,
     displayText: '$8',
   });
@@ -85,10 +85,10 @@ test('subtracts 8A from 8B for a refund', () => {
   ]);
 });
 
-test('gives a percentage no sum', () => {
+test('drops no cents from a percentage', () => {
   const period = { instalmentMethod: 'rate', instalmentRate: 5 };
 
-  expect(buildWorking('T2', { period })).toMatchObject({ displayText: '5%', sumCents: null });
+  expect(buildWorking('T2', { period })).toMatchObject({ displayText: '5%', droppedCents: null });
 });
 
 test('names the months that a monthly withholder’s BAS leaves out', () => {

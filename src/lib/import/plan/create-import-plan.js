@@ -1,11 +1,16 @@
 import { isDateInRange } from '../../period-dates';
-import { indexByImportKey, listKeysWithFees } from '../review/apply-answer';
+import { createDraft, createFeeDraft } from '../draft-transactions';
+import {
+  createImportKeyGenerator,
+  getCopyKey,
+  getFeeKey,
+  indexByImportKey,
+  listKeysWithFees,
+} from '../import-keys';
 import { categoriseRow } from '../rules/categorise';
-import { createDraft, createFeeDraft } from './draft-transactions';
-import { createImportKeyGenerator, getCopyKey, getFeeKey } from './import-keys';
 import { FEE_PAYEE_NAME } from '../rules/payees';
-import { findPossibleDuplicates } from './possible-duplicates';
 import { createPayeeIdentifier, identifyPayee, suggestRules } from '../rules/suggested-rules';
+import { findPossibleDuplicates } from './possible-duplicates';
 
 /**
  * Returns `entries` of { row, importKey, payee } for the rows in `period`. `matchedKeys` are the

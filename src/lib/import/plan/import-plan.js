@@ -1,5 +1,6 @@
-import { selectFeeSales } from '../review/answers';
-import { applyAnswer, listKeysWithFees, selectTransactions } from '../review/apply-answer';
+import { listKeysWithFees } from '../import-keys';
+import { selectFeeSales } from '../review/answer-selection';
+import { applyAnswer, selectTransactions } from '../review/apply-answer';
 import { listPayeeGroups } from '../review/payee-groups';
 import {
   getGroupKey,
@@ -7,7 +8,7 @@ import {
   REMEMBERED_ANSWER_TYPES,
 } from '../rules/import-rules';
 import { findSuggestion } from '../rules/suggestions';
-import { isFeeKey } from './import-keys';
+import { countRows } from './row-counts';
 import { draftStoredFees, listReplacedFeeIds } from './stored-fees';
 
 function excludeKeys(transactions, importKeys) {
@@ -90,30 +91,6 @@ export function answerImportPlan(plan, target, answer) {
   return REMEMBERED_ANSWER_TYPES.includes(answer.type)
     ? updateLinkedRefunds(result.plan, target, answer, result.rules)
     : result.plan;
-}
-
-/** Counts and dates cover bank rows. `reviewCount` and `invoiceDateCount` also cover fee lines. */
-export function countRows(transactions) {
-  const totals = {
-    rowCount: 0,
-    categorisedCount: 0,
-    reviewCount: 0,
-    invoiceDateCount: 0,
-    firstDate: null,
-    lastDate: null,
-  };
-  transactions.forEach(({ importKey, date, categoryId, reviewReasons }) => {
-    totals.reviewCount += reviewReasons.length > 0 ? 1 : 0;
-    totals.invoiceDateCount += reviewReasons.includes('invoiceDate') ? 1 : 0;
-    if (!isFeeKey(importKey)) {
-      totals.rowCount += 1;
-      totals.categorisedCount += categoryId === null ? 0 : 1;
-      totals.firstDate =
-        totals.firstDate === null || date < totals.firstDate ? date : totals.firstDate;
-      totals.lastDate = totals.lastDate === null || date > totals.lastDate ? date : totals.lastDate;
-    }
-  });
-  return totals;
 }
 
 /** Returns everything that the review screen shows, with `countRows` of the rows to be imported. */

@@ -1,7 +1,7 @@
 import { groupBy } from '../../arrays';
 import { calculateInclusiveAmount } from '../../tax/gst';
+import { getDateAndAmountKey, isFeeKey } from '../import-keys';
 import { getDirection } from '../rules/categorise';
-import { getDateAndAmountKey, isFeeKey } from './import-keys';
 
 function getTypedLineKey(line, rateTable) {
   const paidCents = calculateInclusiveAmount(line, rateTable);

@@ -1,5 +1,5 @@
 import { groupBy } from '../../arrays';
-import { countRows } from './import-plan';
+import { countRows } from './row-counts';
 
 /** Returns `{ id, lineIds, rowCount, firstDate, lastDate }` for each import, the latest first. */
 export function listStoredImports(transactions) {

@@ -4,7 +4,7 @@ import { sumBy } from '../../arrays';
 import { findCategory } from '../../categories';
 import { formatCents, MAX_AMOUNT_CENTS } from '../../money';
 import { calculateStandardGst, isReceiptGstTooHigh } from '../../tax/gst';
-import { allocateCents } from './allocate-cents';
+import { createFeeDraft } from '../draft-transactions';
 import {
   categoriseRow,
   getDirection,
@@ -12,19 +12,14 @@ import {
   isReportedSale,
   mayBeNetOfFees,
 } from '../rules/categorise';
-import { createFeeDraft } from '../plan/draft-transactions';
 import { getGroupKey } from '../rules/import-rules';
 import { findSuggestion } from '../rules/suggestions';
+import { allocateCents } from './allocate-cents';
+import { preferPending, selectFeeSales, selectReceiptPurchases } from './answer-selection';
 
 function resolveReason(transaction, resolvedReason, changes) {
   const reviewReasons = transaction.reviewReasons.filter(reason => reason !== resolvedReason);
   return { ...transaction, ...changes, reviewReasons };
-}
-
-/** Returns those that await `reason` or, when none does, all of them, to correct an answer. */
-function preferPending(transactions, reason) {
-  const pending = transactions.filter(({ reviewReasons }) => reviewReasons.includes(reason));
-  return pending.length > 0 ? pending : transactions;
 }
 
 function findFeeCategoryId(transaction) {
@@ -32,24 +27,6 @@ function findFeeCategoryId(transaction) {
   return getDirection(transaction) === 'in'
     ? findSuggestion(description, 'in', payeeKey).feeCategoryId
     : null;
-}
-
-/** Returns those of `transactions` that share an answer of type `receiptGst`. */
-export function selectReceiptPurchases(transactions) {
-  return preferPending(transactions.filter(isClaimablePurchase), 'receiptGst');
-}
-
-/** Returns those of `transactions` that share an answer of type `fees`. */
-export function selectFeeSales(transactions) {
-  return preferPending(transactions.filter(isReportedSale), 'fees');
-}
-
-/** Whether no purchase awaits its receipt, and at least one has GST of a full eleventh. */
-export function hasFullGst(transactions) {
-  return selectReceiptPurchases(transactions).some(
-    ({ invoiceGstCents, reviewReasons }) =>
-      invoiceGstCents === null && !reviewReasons.includes('receiptGst'),
-  );
 }
 
 /** Applies `choice` and keeps what is already known of the fees, invoice date and refund type. */

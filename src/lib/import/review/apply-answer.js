@@ -1,7 +1,7 @@
 import { groupBy } from '../../arrays';
-import { ANSWER_HANDLERS } from './answers';
-import { getFeeKey, isFeeKey } from '../plan/import-keys';
+import { getFeeKey, indexByImportKey, isFeeKey } from '../import-keys';
 import { deriveRule, getTransactionGroupKey, REMEMBERED_ANSWER_TYPES } from '../rules/import-rules';
+import { ANSWER_HANDLERS } from './answers';
 
 /** `target` is { importKey } for one row, { groupKeys } for whole groups, or {} for every row. */
 export function selectTransactions(transactions, { importKey, groupKeys }) {
@@ -13,15 +13,6 @@ export function selectTransactions(transactions, { importKey, groupKeys }) {
   }
   const selectedKeys = new Set(groupKeys);
   return transactions.filter(transaction => selectedKeys.has(getTransactionGroupKey(transaction)));
-}
-
-/** Returns the import keys of `transactions` and of their fee lines. */
-export function listKeysWithFees(transactions) {
-  return transactions.flatMap(({ importKey }) => [importKey, getFeeKey(importKey)]);
-}
-
-export function indexByImportKey(transactions) {
-  return new Map(transactions.map(transaction => [transaction.importKey, transaction]));
 }
 
 function replaceChanged(transactions, changesByKey) {

@@ -2,18 +2,14 @@ import { sumBy } from '../../arrays';
 import { findCategory } from '../../categories';
 import { formatCents } from '../../money';
 import { calculateLineGst } from '../../tax/gst';
-import { formatCount } from '../../text';
+import { formatCount, preventLineBreaks } from '../../text';
 import { findGroupQuestion } from './review-sections';
 
 const SOURCE_LABELS = { rule: 'Follows your rule', suggestion: 'Suggested category' };
-const NO_BREAK_SPACE = '\u00a0';
 
 /** Joins the truthy `phrases` so that a line breaks only between them. */
 function joinPhrases(phrases) {
-  return phrases
-    .filter(Boolean)
-    .map(phrase => phrase.replace(/ /g, NO_BREAK_SPACE))
-    .join(`${NO_BREAK_SPACE}· `);
+  return phrases.filter(Boolean).map(preventLineBreaks).join('\u00a0· ');
 }
 
 function getDirectionNoun({ direction }) {

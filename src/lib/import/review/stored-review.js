@@ -1,9 +1,10 @@
-import { countRows } from '../plan/import-plan';
-import { applyAnswer, listKeysWithFees, selectTransactions } from './apply-answer';
+import { listKeysWithFees } from '../import-keys';
+import { countRows } from '../plan/row-counts';
 import { isClaimablePurchase, isReportedSale } from '../rules/categorise';
 import { indexRules } from '../rules/import-rules';
-import { listPayeeGroups } from './payee-groups';
 import { getPayeeKey } from '../rules/payees';
+import { applyAnswer, selectTransactions } from './apply-answer';
+import { listPayeeGroups } from './payee-groups';
 
 function isReasonAnswerable(reason, line) {
   if (reason === 'receiptGst') {

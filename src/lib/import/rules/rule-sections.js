@@ -1,4 +1,4 @@
-import { findCategory } from '../../categories';
+import { getCategoryShortName } from '../../categories';
 import { normaliseName } from '../../text';
 
 const SECTIONS = [
@@ -9,7 +9,7 @@ const SECTIONS = [
 /** Formats what a rule does: `Insurance · 60% business · Full GST`. */
 export function describeRule({ categoryId, businessUsePercent, chargesFullGst }) {
   return [
-    findCategory(categoryId)?.shortName ?? 'No category',
+    getCategoryShortName(categoryId),
     businessUsePercent < 100 && `${businessUsePercent}% business`,
     chargesFullGst && 'Full GST',
   ]

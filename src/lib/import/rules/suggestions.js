@@ -3,6 +3,7 @@
 import entriesByDirection from '../../../data/payee-suggestions.json';
 import { groupBy } from '../../arrays';
 import { findCategory } from '../../categories';
+import { removeApostrophes } from '../../text';
 import { getPayeeKey } from './payees';
 
 const NO_SUGGESTION = { categoryId: null, likelyCategoryIds: [], feeCategoryId: null };
@@ -37,11 +38,7 @@ const INDEX_BY_DIRECTION = {
  */
 export function findSuggestion(description, direction, payeeKey = getPayeeKey(description)) {
   const { matcherByPayeeKey, matchersByFirstWord } = INDEX_BY_DIRECTION[direction];
-  const words =
-    description
-      .toLowerCase()
-      .replace(/['’]/g, '')
-      .match(/[a-z0-9à-ÿ]+/g) ?? [];
+  const words = removeApostrophes(description.toLowerCase()).match(/[a-z0-9à-ÿ]+/g) ?? [];
   const text = ` ${words.join(' ')} `;
   let bestMatcher = matcherByPayeeKey.get(payeeKey);
   words.forEach(word => {

@@ -1,5 +1,5 @@
-import { listAmountIndexes } from './column-mapping';
 import { checkBalance } from './balance-check';
+import { listAmountIndexes } from './column-mapping';
 import { filterByTitleRole, hasAmounts } from './column-profiles';
 import { findIndicatorIndex } from './infer-direction';
 import { readFirstRows } from './read-rows';

@@ -1,8 +1,8 @@
 import { sumBy } from '../../arrays';
-import { swapDirection } from './column-mapping';
 import { findSuggestion } from '../rules/suggestions';
 import { hasCreditMark, parseIndicatorCell } from './amount-cell';
 import { checkBalance } from './balance-check';
+import { swapDirection } from './column-mapping';
 import { readFirstRows } from './read-rows';
 
 const MONEY_IN_WORDS =

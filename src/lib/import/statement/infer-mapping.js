@@ -1,5 +1,5 @@
-import { listAmountIndexes } from './column-mapping';
 import { hasForeignCurrency, isAustralianCurrency, parseIndicatorCell } from './amount-cell';
+import { listAmountIndexes } from './column-mapping';
 import { filterByTitleRole } from './column-profiles';
 import { inferAmountsByContent } from './infer-amounts-by-content';
 import { hasUnreadableMoneyColumn, inferAmountsByTitle } from './infer-amounts-by-title';

@@ -1,6 +1,5 @@
 import { sumBy } from '../../arrays';
 import { MAX_AMOUNT_CENTS } from '../../money';
-import { listAmountIndexes } from './column-mapping';
 import {
   hasCreditMark,
   hasForeignCurrency,
@@ -9,6 +8,7 @@ import {
   parseAmountCell,
   parseIndicatorCell,
 } from './amount-cell';
+import { listAmountIndexes } from './column-mapping';
 import { getCell } from './csv-records';
 
 /** Returns signed cents, 0 for a blank or unmapped cell, and NaN for an unreadable one. */

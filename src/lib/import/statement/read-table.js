@@ -1,10 +1,10 @@
 import { groupBy } from '../../arrays';
-import { checkRowCount, checkStatementText } from './file-checks';
 import { parseAmountCell } from './amount-cell';
 import { profileColumn } from './column-profiles';
 import { scoreHeader } from './column-titles';
 import { getCell, hasDateAndAmount, MAX_PREAMBLE_COUNT, splitCsvRecords } from './csv-records';
 import { isDateCell } from './date-cell';
+import { checkRowCount, checkStatementText } from './file-checks';
 
 const SAMPLE_SIZE = 60;
 const MIN_VALUE_COUNT = 5;

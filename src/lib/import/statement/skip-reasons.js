@@ -1,3 +1,5 @@
+import { formatCents, MAX_AMOUNT_CENTS } from '../../money';
+
 /** Records that are correctly left out. */
 const EXPECTED_REASONS = {
   pending: 'It is pending or did not go through.',
@@ -15,7 +17,7 @@ const UNREADABLE_REASONS = {
   dateOrder: 'The day and month are the other way round.',
   missingAmount: 'It has no amount.',
   invalidAmount: 'An amount can’t be read. It should be dollars and cents, like -110.50.',
-  amountTooLarge: 'The amount is over $999,999,999.99.',
+  amountTooLarge: `The amount is over ${formatCents(MAX_AMOUNT_CENTS)}.`,
   unclearDirection: 'It is not clear whether the money went in or out.',
   cellCount: 'It doesn’t line up with the columns. Look for a stray comma or quotation mark.',
   aboveHeader: 'It is above the column headings.',

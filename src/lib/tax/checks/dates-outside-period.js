@@ -1,6 +1,7 @@
+import { formatLineCount } from '../../line-count-text';
 import { formatPeriodName, isDateInRange } from '../../period-dates';
 import { createFinding } from './finding';
-import { formatLineCount, listLineGroups } from './line-groups';
+import { listLineGroups } from './line-groups';
 
 export function checkDatesOutsidePeriod(periodRecords) {
   const { period } = periodRecords;

@@ -1,8 +1,9 @@
 import { groupBy } from '../../arrays';
+import { formatLineCount } from '../../line-count-text';
 import { normaliseName } from '../../text';
 import { listEmployeePays } from './employee-pays';
 import { createFinding } from './finding';
-import { formatLineCount, listLineGroups } from './line-groups';
+import { listLineGroups } from './line-groups';
 
 // A small item that keeps recurring, such as a toll or a haircut, can happen twice in a day.
 const ROUTINE_ITEM_MAX_CENTS = 100_00;

@@ -1,9 +1,9 @@
 import { formatLabelName } from '../../bas-labels';
+import { formatLineCount } from '../../line-count-text';
 import { formatCents } from '../../money';
 import { isDateInRange } from '../../period-dates';
 import { isFuelDescription, isNoGstDescription } from './description-patterns';
 import { createFinding } from './finding';
-import { formatLineCount } from './line-groups';
 
 const NO_GST_CATEGORY_IDS = ['wages', 'superannuation', 'bankFeesInterest', 'atoPayments'];
 

@@ -1,9 +1,9 @@
 import { formatLabelName } from '../../bas-labels';
+import { formatLineCount } from '../../line-count-text';
 import { formatCount } from '../../text';
 import { isFuelRateMissing } from '../fuel';
 import { isWithholdingMissing } from '../withholding';
 import { createFinding } from './finding';
-import { formatLineCount } from './line-groups';
 
 export function checkDamagedRecords({ period }) {
   if (!period.hasDamagedRecords) {

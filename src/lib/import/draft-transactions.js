@@ -1,7 +1,7 @@
-import { MAX_DESCRIPTION_LENGTH } from '../../schemas/line-fields';
-import { categoriseRow } from '../rules/categorise';
+import { MAX_DESCRIPTION_LENGTH } from '../schemas/line-fields';
 import { getFeeKey } from './import-keys';
-import { formatPayeeName, joinPayeeAndDetails } from '../rules/payees';
+import { categoriseRow } from './rules/categorise';
+import { formatPayeeName, joinPayeeAndDetails } from './rules/payees';
 
 /** Returns a transaction input, without an id, from a bank row and the result of `categoriseRow`. */
 export function createDraft({ date, amountCents, description }, source, fields) {

@@ -2,13 +2,13 @@
 // so changing its format would let rows that are already stored be imported again.
 
 const FEE_KEY_SUFFIX = '|fee';
-const MAX_DESCRIPTION_LENGTH = 80;
+const KEY_DESCRIPTION_LENGTH = 80;
 
 /** Returns a function that gives each row of one file its key. Identical rows count up from 1. */
 export function createImportKeyGenerator() {
   const countByFingerprint = new Map();
   return ({ date, amountCents, description }) => {
-    const text = description.slice(0, MAX_DESCRIPTION_LENGTH).toLowerCase();
+    const text = description.slice(0, KEY_DESCRIPTION_LENGTH).toLowerCase();
     const fingerprint = `${date}|${amountCents}|${text}`;
     const occurrence = (countByFingerprint.get(fingerprint) ?? 0) + 1;
     countByFingerprint.set(fingerprint, occurrence);
@@ -33,4 +33,13 @@ export function getFeeKey(importKey) {
 
 export function isFeeKey(importKey) {
   return importKey.endsWith(FEE_KEY_SUFFIX);
+}
+
+/** Returns the import keys of `transactions` and of their fee lines. */
+export function listKeysWithFees(transactions) {
+  return transactions.flatMap(({ importKey }) => [importKey, getFeeKey(importKey)]);
+}
+
+export function indexByImportKey(transactions) {
+  return new Map(transactions.map(transaction => [transaction.importKey, transaction]));
 }
