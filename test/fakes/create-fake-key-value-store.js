@@ -27,7 +27,7 @@ export function createFakeKeyValueStore({
   const statistics = { writeCount: 0, writtenBytes: 0, readBytes: 0 };
   const faults = { nextWrite: false, nextRead: false, allReads: false, keyRead: null };
   let diskFullWriteCount = Infinity;
-  let processDeathWriteCount = Infinity;
+  let terminationWriteCount = Infinity;
   let usedBytes = 0;
 
   function storeValue(key, value, byteCount = countUtf8Bytes(value)) {
@@ -43,7 +43,7 @@ export function createFakeKeyValueStore({
   }
 
   function startWrite() {
-    if (statistics.writeCount >= processDeathWriteCount) {
+    if (statistics.writeCount >= terminationWriteCount) {
       throw new Error('The process has terminated');
     }
     if (faults.nextWrite || statistics.writeCount >= diskFullWriteCount) {
@@ -145,7 +145,7 @@ export function createFakeKeyValueStore({
     },
     /** Allows `writeCount` more writes and no other. Continue with `restartProcess`. */
     killProcessAfterWrites(writeCount) {
-      processDeathWriteCount = statistics.writeCount + writeCount;
+      terminationWriteCount = statistics.writeCount + writeCount;
     },
     clearFaults() {
       Object.assign(faults, { nextWrite: false, nextRead: false, allReads: false, keyRead: null });

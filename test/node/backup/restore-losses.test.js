@@ -1,10 +1,6 @@
 import { listRestoreLosses } from '../../../src/lib/backup/restore-losses';
-import {
-  JULY_QUARTER,
-  OCTOBER_QUARTER,
-  openWithPeriod,
-  SALE_INPUT,
-} from '../storage/repository-setup';
+import { DECEMBER_QUARTER, SEPTEMBER_QUARTER } from '../../fixtures/period-ranges';
+import { openWithPeriod, SALE_INPUT } from '../storage/repository-setup';
 
 let repositories, businessId, periodId, saveTransactions, sale, backup;
 
@@ -75,14 +71,14 @@ test('finds a period that the backup lacks', async () => {
 });
 
 test('ignores a period that a partial backup lacks', async () => {
-  await repositories.createPeriod({ businessId, ...JULY_QUARTER });
+  await repositories.createPeriod({ businessId, ...SEPTEMBER_QUARTER });
 
   expect(await listDescriptions({ isPartial: true })).toEqual([]);
 });
 
 test('matches a recreated period to a partial backup by its dates', async () => {
   await repositories.deletePeriod(periodId);
-  const period = await repositories.createPeriod({ businessId, ...OCTOBER_QUARTER });
+  const period = await repositories.createPeriod({ businessId, ...DECEMBER_QUARTER });
   await repositories.saveLines(period.id, 'transactions', [SALE_INPUT]);
 
   expect(await listDescriptions({ isPartial: true })).toEqual(['Loses 1 entry.']);

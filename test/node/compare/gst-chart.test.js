@@ -1,6 +1,7 @@
 import { listGstColumns } from '../../../src/lib/compare/gst-chart';
-import { getRangeForDate, shiftRange } from '../../../src/lib/period-dates';
+import { shiftRange } from '../../../src/lib/period-dates';
 import { buildPeriod, buildPeriodRecords, buildPurchase, buildSale } from '../../builders';
+import { DECEMBER } from '../../fixtures/period-ranges';
 
 function listFractions(transactions) {
   const [{ collected, paid }] = listGstColumns([buildPeriodRecords({ transactions }).period]);
@@ -22,9 +23,8 @@ test('keeps a small amount visible beside the maximum amount', () => {
 });
 
 test('charts the latest 24 periods, earliest first', () => {
-  const december = getRangeForDate('2026-12-01', 'monthly');
   const periods = Array.from({ length: 30 }, (_, index) =>
-    buildPeriod(shiftRange(december, -index)),
+    buildPeriod(shiftRange(DECEMBER, -index)),
   );
 
   const names = listGstColumns(periods).map(column => column.name);

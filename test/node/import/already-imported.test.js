@@ -1,17 +1,17 @@
-import { answerImportPlan, summariseImportPlan } from '../../../src/lib/import/plan/import-plan';
 import { parseStatement } from '../../../src/lib/import/parse-statement';
+import { answerImportPlan, summariseImportPlan } from '../../../src/lib/import/plan/import-plan';
 import {
   answerLargestGroup,
   buildCategoryAnswer,
   buildPlan,
   buildRow,
   buildStoredLines,
+  COFFEE_ROW,
+  FULL_GST_ANSWER,
+  INCLUDE_ANSWER,
+  OMIT_ANSWER,
 } from './import-builders';
 import { readSample, SAMPLE_FILE_NAMES } from './statement-samples';
-
-const COFFEE_ROW = buildRow('GALAHGRIND ESPRESSO', -5_50);
-const INCLUDE_ANSWER = { type: 'inclusion', isIncluded: true };
-const OMIT_ANSWER = { type: 'inclusion', isIncluded: false };
 
 function buildSecondPlan(firstRows, secondRows) {
   const existingTransactions = buildStoredLines(buildPlan(firstRows));
@@ -68,7 +68,7 @@ test('a row that is imported anyway has the category chosen for its payee', () =
   ]);
 });
 
-test('a row that is imported anyway brings its fee', () => {
+test('a row that is imported anyway includes its fee line', () => {
   const rows = [buildRow('QUOLLBROOK', 110_00, { feeCents: 2_20 })];
 
   const plan = includeImportedRow(buildSecondPlan(rows, rows));
@@ -116,7 +116,7 @@ test('an answer can be corrected while a row that is already imported lacks it',
   const plan = answerLargestGroup(
     buildSecondPlan([row], [row, row]),
     { type: 'receiptGst', gstCents: 0 },
-    { type: 'fullGst', chargesFullGst: true },
+    FULL_GST_ANSWER,
   );
 
   expect(buildStoredLines(plan)).toMatchObject([{ gstCents: 10_00 }]);

@@ -42,7 +42,7 @@ test.each([
   expect(listAmounts(parseWithEdit(text, swapDirection))).toEqual([-30_00]);
 });
 
-test('an explicit mapping settles what inference left open', () => {
+test('an explicit mapping needs no confirmation', () => {
   expect(listReasonCodes(parseWithEdit('05/10/2026,Numbat,30.00', mapping => mapping))).toEqual([]);
 });
 

@@ -11,11 +11,10 @@ import {
   buildRow,
   buildStoredLines,
   calculateLabels,
+  FULL_GST_ANSWER,
   getLargestGroup,
+  OMIT_ANSWER,
 } from './import-builders';
-
-const FULL_GST = { type: 'fullGst', chargesFullGst: true };
-const OMISSION = { type: 'inclusion', isIncluded: false };
 
 function answerFirstRow(plan, answer) {
   return answerImportPlan(plan, { importKey: plan.transactions[0].importKey }, answer);
@@ -104,13 +103,13 @@ describe('receipt GST', () => {
 
   test('confirming full GST keeps an amount already typed', () => {
     expect(
-      listValues(answerLargestGroup(answerFirstRow(plan, typedGst), FULL_GST), 'gstCents'),
+      listValues(answerLargestGroup(answerFirstRow(plan, typedGst), FULL_GST_ANSWER), 'gstCents'),
     ).toEqual([3_00, 20_00]);
   });
 
   test('withdrawing the confirmation asks for the receipts again', () => {
-    const withdrawnPlan = answerLargestGroup(plan, FULL_GST, {
-      ...FULL_GST,
+    const withdrawnPlan = answerLargestGroup(plan, FULL_GST_ANSWER, {
+      ...FULL_GST_ANSWER,
       chargesFullGst: false,
     });
 
@@ -160,15 +159,15 @@ describe('fees', () => {
   });
 
   test('a row that is left out takes no share', () => {
-    expect(listValues(answerLargestGroup(answerFirstRow(plan, OMISSION), fees), 'amount')).toEqual([
-      250_00, 90_00,
-    ]);
+    expect(
+      listValues(answerLargestGroup(answerFirstRow(plan, OMIT_ANSWER), fees), 'amount'),
+    ).toEqual([250_00, 90_00]);
   });
 
   test('leaving a row out leaves out its fee', () => {
-    expect(listValues(answerFirstRow(answerLargestGroup(plan, fees), OMISSION), 'amount')).toEqual([
-      220_00, 60_00,
-    ]);
+    expect(
+      listValues(answerFirstRow(answerLargestGroup(plan, fees), OMIT_ANSWER), 'amount'),
+    ).toEqual([220_00, 60_00]);
   });
 
   test('a change of category does not ask for them again', () => {

@@ -9,6 +9,11 @@ import { deriveLine } from '../../../src/lib/tax/derive-line';
 import { calculateSummary } from '../../../src/lib/tax/summary';
 import { buildPeriod } from '../../builders';
 
+export const COFFEE_ROW = buildRow('GALAHGRIND ESPRESSO', -5_50);
+export const INCLUDE_ANSWER = { type: 'inclusion', isIncluded: true };
+export const OMIT_ANSWER = { type: 'inclusion', isIncluded: false };
+export const FULL_GST_ANSWER = { type: 'fullGst', chargesFullGst: true };
+
 export function buildRow(description, amountCents, overrides) {
   return { date: '2026-11-16', description, amountCents, ...overrides };
 }

@@ -1,9 +1,9 @@
+import { parseStatement } from '../../../src/lib/import/parse-statement';
 import {
   answerImportPlan,
   isRowIncluded,
   summariseImportPlan,
 } from '../../../src/lib/import/plan/import-plan';
-import { parseStatement } from '../../../src/lib/import/parse-statement';
 import { buildPeriod, buildPurchase, buildSale } from '../../builders';
 import {
   answerLargestGroup,
@@ -12,10 +12,10 @@ import {
   buildRow,
   buildStoredLines,
   calculateLabels,
+  COFFEE_ROW,
+  INCLUDE_ANSWER,
 } from './import-builders';
 import { readSample } from './statement-samples';
-
-const COFFEE_ROW = buildRow('GALAHGRIND ESPRESSO', -5_50);
 
 describe('groups', () => {
   test('rows group by payee and direction, largest total first', () => {
@@ -115,14 +115,14 @@ describe('possible duplicates', () => {
     });
   });
 
-  test('the user can import one anyway', () => {
+  test('the user can include a possible duplicate', () => {
     const plan = buildPlan([COFFEE_ROW], { existingTransactions: [typedLine] });
     const [{ transaction }] = summariseImportPlan(plan).possibleDuplicates;
 
     const answeredPlan = answerImportPlan(
       plan,
       { importKey: transaction.importKey },
-      { type: 'inclusion', isIncluded: true },
+      INCLUDE_ANSWER,
     );
 
     expect(isRowIncluded(answeredPlan, transaction)).toBe(true);
@@ -142,7 +142,7 @@ describe('possible duplicates', () => {
     expect(summariseImportPlan(plan).possibleDuplicates).toHaveLength(expectedCount);
   });
 
-  test('a row imported earlier under other wording is one', () => {
+  test('a row imported earlier under other wording is a possible duplicate', () => {
     const existingTransactions = buildStoredLines(buildPlan([COFFEE_ROW]));
 
     const plan = buildPlan([buildRow('VISA PURCHASE GALAHGRIND ESPRESSO', -5_50)], {

@@ -5,6 +5,7 @@ import {
   buildPlan,
   buildRow,
   buildStoredLines,
+  FULL_GST_ANSWER,
   getLargestGroup,
 } from './import-builders';
 
@@ -23,7 +24,7 @@ test('a group’s answers become one rule', () => {
   const plan = answerLargestGroup(
     buildPlan([INSURANCE_ROW]),
     buildCategoryAnswer('generalInsurance'),
-    { type: 'fullGst', chargesFullGst: true },
+    FULL_GST_ANSWER,
     { type: 'businessUse', businessUsePercent: 60 },
   );
 
@@ -90,7 +91,7 @@ test.each(['DEPOSIT 998877', 'TRANSFER', ''])(
   },
 );
 
-test('deposits that name nobody are remembered as taxable sales', () => {
+test('anonymous deposits are remembered as taxable sales', () => {
   const plan = answerLargestGroup(
     buildPlan([buildRow('DEPOSIT 998877', 110_00)]),
     buildCategoryAnswer('salesTaxable'),

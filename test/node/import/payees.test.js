@@ -54,7 +54,7 @@ test.each([
 });
 
 test.each(['CHEQUE 000123', 'Cash deposit', 'Transfer to other Bank NetBank'])(
-  '"%s" names nobody',
+  '"%s" is an anonymous payee',
   description => {
     expect(isAnonymousPayee(getPayeeKey(description))).toBe(true);
   },

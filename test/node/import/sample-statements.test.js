@@ -74,11 +74,12 @@ test('a row has only a date, an amount and a description', () => {
   });
 });
 
-test('a gross amount carries its fee, and a zero fee is absent', () => {
-  const [sale, purchase] = parseStatement(readSample('paypal.csv')).rows;
+test('a row with a gross amount has its fee', () => {
+  expect(parseStatement(readSample('paypal.csv')).rows[0].feeCents).toBe(45_60);
+});
 
-  expect(sale.feeCents).toBe(45_60);
-  expect(purchase).not.toHaveProperty('feeCents');
+test('a row with a zero fee has no feeCents', () => {
+  expect(parseStatement(readSample('paypal.csv')).rows[1]).not.toHaveProperty('feeCents');
 });
 
 test.each(['nab.csv', 'nab-old.csv'])('%s uses the type when the details are empty', fileName => {

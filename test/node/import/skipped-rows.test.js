@@ -99,7 +99,7 @@ test('descriptions of several lines stay whole throughout a long file', () => {
   expect(statement.skippedRows).toMatchObject([{ lineNumber: 602 }]);
 });
 
-test('an unclosed quote in a long file costs only its own line', () => {
+test('an unclosed quote in a long file skips only its own line', () => {
   const statement = parseLines(HEADER, '02/10/2026,"Galah,-5.50', ...Array(200).fill(VALID_LINE));
 
   expect(statement.rows).toHaveLength(200);

@@ -1,7 +1,14 @@
 import rateTable from '../../../src/data/rate-table.json';
 import { answerStoredLines, listReviewGroups } from '../../../src/lib/import/review/stored-review';
 import { buildPeriod, buildPurchase, buildSale } from '../../builders';
-import { buildCategoryAnswer, buildPlan, buildRow, buildStoredLines } from './import-builders';
+import {
+  buildCategoryAnswer,
+  buildPlan,
+  buildRow,
+  buildStoredLines,
+  FULL_GST_ANSWER,
+  OMIT_ANSWER,
+} from './import-builders';
 
 function buildReview(rows) {
   const transactions = [...buildStoredLines(buildPlan(rows)), buildSale()];
@@ -64,7 +71,7 @@ test('fees raise the stored sale and add a purchase that has no id yet', () => {
 test('leaving a line out removes it with its fee', () => {
   const review = buildReview([buildRow('QUOLLBROOK', 110_00, { feeCents: 2_20 })]);
 
-  expect(answerLargestReviewGroup(review, { type: 'inclusion', isIncluded: false })).toEqual({
+  expect(answerLargestReviewGroup(review, OMIT_ANSWER)).toEqual({
     inputs: [],
     removedIds: ['line-0', 'line-1'],
     importRules: [],
@@ -75,10 +82,7 @@ test('a refund that the user moved to an earlier period stays there', () => {
   const review = buildReview([buildRow('REFUND WOOLWORTHS', 55_00)]);
   const transactions = [{ ...review.transactions[0], refundType: 'priorPeriod' }];
 
-  const { inputs } = answerLargestReviewGroup(
-    { ...review, transactions },
-    { type: 'fullGst', chargesFullGst: true },
-  );
+  const { inputs } = answerLargestReviewGroup({ ...review, transactions }, FULL_GST_ANSWER);
 
   expect(inputs).toMatchObject([{ refundType: 'priorPeriod', reviewReasons: [] }]);
 });

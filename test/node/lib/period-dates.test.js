@@ -9,14 +9,11 @@ import {
   listMonthRanges,
   shiftRange,
 } from '../../../src/lib/period-dates';
-
-const QUARTER = { startDate: '2026-10-01', endDate: '2026-12-31' };
-const DECEMBER = { startDate: '2026-12-01', endDate: '2026-12-31' };
-const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
+import { DECEMBER, DECEMBER_QUARTER, JANUARY } from '../../fixtures/period-ranges';
 
 test.each([
-  ['2026-10-01', 'quarterly', QUARTER],
-  ['2026-12-31', 'quarterly', QUARTER],
+  ['2026-10-01', 'quarterly', DECEMBER_QUARTER],
+  ['2026-12-31', 'quarterly', DECEMBER_QUARTER],
   ['2028-02-10', 'monthly', { startDate: '2028-02-01', endDate: '2028-02-29' }],
 ])('finds the range of %s on a %s cycle', (date, cycle, expectedRange) => {
   expect(getRangeForDate(date, cycle)).toEqual(expectedRange);
@@ -27,11 +24,14 @@ test('shifts a month into the next year', () => {
 });
 
 test('shifts a quarter backwards', () => {
-  expect(shiftRange(QUARTER, -1)).toEqual({ startDate: '2026-07-01', endDate: '2026-09-30' });
+  expect(shiftRange(DECEMBER_QUARTER, -1)).toEqual({
+    startDate: '2026-07-01',
+    endDate: '2026-09-30',
+  });
 });
 
 test('lists the three months of a quarter', () => {
-  expect(listMonthRanges(QUARTER).map(range => range.endDate)).toEqual([
+  expect(listMonthRanges(DECEMBER_QUARTER).map(range => range.endDate)).toEqual([
     '2026-10-31',
     '2026-11-30',
     '2026-12-31',
@@ -42,7 +42,7 @@ test.each([
   [DECEMBER, true],
   [JANUARY, false],
 ])('compares %j with October to December for overlap', (range, expectedResult) => {
-  expect(areRangesOverlapping(QUARTER, range)).toBe(expectedResult);
+  expect(areRangesOverlapping(DECEMBER_QUARTER, range)).toBe(expectedResult);
 });
 
 test.each([
@@ -50,7 +50,7 @@ test.each([
   ['2026-11-16', '2026-11-16'],
   ['2027-01-08', '2026-12-31'],
 ])('clamps %s to %s', (date, expectedDate) => {
-  expect(clampDateToRange(date, QUARTER)).toBe(expectedDate);
+  expect(clampDateToRange(date, DECEMBER_QUARTER)).toBe(expectedDate);
 });
 
 test.each([
@@ -77,7 +77,7 @@ test.each([
 });
 
 test.each([
-  [QUARTER, 'Oct–Dec 2026'],
+  [DECEMBER_QUARTER, 'Oct–Dec 2026'],
   [DECEMBER, 'December 2026'],
 ])('names %j "%s"', (range, expectedName) => {
   expect(formatPeriodName(range)).toBe(expectedName);

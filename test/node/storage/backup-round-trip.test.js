@@ -3,9 +3,9 @@ import bundledRateTable from '../../../src/data/rate-table.json';
 import { addDaysToDate } from '../../../src/lib/dates';
 import { calculateSummary } from '../../../src/lib/tax/summary';
 import { buildFuelEntry, buildPayRun } from '../../builders';
+import { DECEMBER_QUARTER } from '../../fixtures/period-ranges';
 import {
   NOW,
-  OCTOBER_QUARTER,
   openRepositories,
   openWithPeriod,
   readAllRecords,
@@ -14,32 +14,35 @@ import {
   RULE_INPUT,
 } from './repository-setup';
 
-const cents = fc.integer({ min: 0, max: 999_999_999_99 });
-const date = fc.nat(500).map(dayCount => addDaysToDate('2026-04-01', dayCount));
-const text = fc.oneof(fc.string({ unit: 'binary', minLength: 1 }), fc.constant('__proto__'));
+const centsArbitrary = fc.integer({ min: 0, max: 999_999_999_99 });
+const dateArbitrary = fc.nat(500).map(dayCount => addDaysToDate('2026-04-01', dayCount));
+const textArbitrary = fc.oneof(
+  fc.string({ unit: 'binary', minLength: 1 }),
+  fc.constant('__proto__'),
+);
 
 const linesArbitrary = fc.record({
   transactions: fc.array(
     fc.record({
       kind: fc.constantFrom('sale', 'purchase'),
-      description: text,
-      amount: cents,
+      description: textArbitrary,
+      amount: centsArbitrary,
       includesGst: fc.boolean(),
       gstStatus: fc.constantFrom('taxable', 'gstFree', 'inputTaxed', 'excluded'),
       businessUsePercent: fc.integer({ min: 1, max: 100 }),
       refundType: fc.constantFrom(null, 'samePeriod', 'priorPeriod'),
       reviewReasons: fc.subarray(['category', 'fees']),
-      date,
+      date: dateArbitrary,
     }),
   ),
   payRuns: fc.array(
     fc.record({
-      employeeLabel: text,
+      employeeLabel: textArbitrary,
       frequency: fc.constantFrom('weekly', 'fortnightly', 'monthly'),
-      gross: cents,
+      gross: centsArbitrary,
       taxFreeThreshold: fc.boolean(),
-      withheldOverride: fc.option(cents),
-      date,
+      withheldOverride: fc.option(centsArbitrary),
+      date: dateArbitrary,
     }),
   ),
   fuelEntries: fc.array(
@@ -47,27 +50,32 @@ const linesArbitrary = fc.record({
       category: fc.constantFrom('heavyOnRoad', 'offRoad', 'lightOffRoad'),
       fuelType: fc.constantFrom('diesel', 'petrol'),
       litres: fc.nat(1_000_000_000).map(millilitres => millilitres / 1000),
-      date,
+      date: dateArbitrary,
     }),
   ),
   manualEntries: fc.array(
-    fc.record({ label: fc.constantFrom('1A', 'W2', '5B'), amount: cents, description: text, date }),
+    fc.record({
+      label: fc.constantFrom('1A', 'W2', '5B'),
+      amount: centsArbitrary,
+      description: textArbitrary,
+      date: dateArbitrary,
+    }),
   ),
 });
 
 const businessArbitrary = fc.record({
-  name: text,
+  name: textArbitrary,
   gstBasis: fc.constantFrom('cash', 'accrual'),
   cycle: fc.constantFrom('quarterly', 'monthly'),
   withholdingCycle: fc.constantFrom('quarterly', 'monthly'),
   isFinalised: fc.boolean(),
-  notionalAmount: cents,
+  notionalAmount: centsArbitrary,
   lines: linesArbitrary,
 });
 
 async function seedBusiness(repositories, { lines, isFinalised, notionalAmount, ...input }) {
   const { id: businessId } = await repositories.saveBusiness(input);
-  const { id: periodId } = await repositories.createPeriod({ businessId, ...OCTOBER_QUARTER });
+  const { id: periodId } = await repositories.createPeriod({ businessId, ...DECEMBER_QUARTER });
   await repositories.updatePeriod(periodId, { instalmentMethod: 'amount', notionalAmount });
   await repositories.saveImportRule({ ...RULE_INPUT, businessId, payeeKey: input.name });
   for (const [lineType, inputs] of Object.entries(lines)) {

@@ -1,8 +1,8 @@
 import { assertBackupSize } from '../../../src/storage/backup/backup-format';
+import { SEPTEMBER_QUARTER } from '../../fixtures/period-ranges';
 import {
   buildSaleInputs,
   BUSINESS_INPUT,
-  JULY_QUARTER,
   NOW,
   openRepositories,
   openWithPeriod,
@@ -17,7 +17,7 @@ let repositories, businessId, periodId, saveTransactions;
 beforeEach(async () => {
   ({ repositories, businessId, periodId, saveTransactions } = await openWithPeriod());
   await saveTransactions(buildSaleInputs(10), { importRules: [RULE_INPUT] });
-  const julyPeriod = await repositories.createPeriod({ businessId, ...JULY_QUARTER });
+  const julyPeriod = await repositories.createPeriod({ businessId, ...SEPTEMBER_QUARTER });
   await repositories.saveLines(julyPeriod.id, 'transactions', buildSaleInputs(10));
   await repositories.saveBusiness({ ...BUSINESS_INPUT, name: 'Banksia Cafe' });
 });
@@ -128,7 +128,7 @@ describe('previewRestore', () => {
     ['at most 20000', file => getLines(file).push(...Array(20_000).fill(getLines(file)[0]))],
     ['businessId of record', editPeriod({ businessId: 'unknown' })],
     ['id: Invalid', editPeriod({ id: '__proto__' })],
-    ['overlaps period', editPeriod(JULY_QUARTER)],
+    ['overlaps period', editPeriod(SEPTEMBER_QUARTER)],
     ['whole month or quarter', editPeriod({ endDate: '2026-12-30' })],
     ['business id must be unique', file => file.businesses.push(file.businesses[0])],
     ['period id must be unique', file => file.periodRecords.push(file.periodRecords[0])],

@@ -1,9 +1,8 @@
 import { buildFuelEntry } from '../../builders';
+import { DECEMBER_QUARTER, SEPTEMBER_QUARTER } from '../../fixtures/period-ranges';
 import {
   buildSaleInputs,
-  JULY_QUARTER,
   listKeys,
-  OCTOBER_QUARTER,
   openWithPeriod,
   readAllRecords,
   restartRepositories,
@@ -110,7 +109,7 @@ describe('quarantined text', () => {
   });
 });
 
-test('acknowledging damage clears the mark of a finalised period for good', async () => {
+test('acknowledging damage clears hasDamagedRecords of a finalised period permanently', async () => {
   await seed.repositories.finalisePeriod(seed.periodId);
   const { repositories } = await damageFirstPage('transactions');
   await repositories.readLines(seed.periodId);
@@ -164,7 +163,7 @@ describe.each([
       {
         id: seed.periodId,
         businessId: seed.businessId,
-        ...OCTOBER_QUARTER,
+        ...DECEMBER_QUARTER,
         hasDamagedRecords: true,
         lineTotals: { labelCents: { '1A': 1600_00 } },
       },
@@ -184,7 +183,7 @@ describe.each([
       expect(await readAllRecords(repositories)).toEqual(await readAllRecords(seed.repositories));
     });
 
-    test('does not resurrect deleted records whose pages are still stored', async () => {
+    test('does not recover deleted records whose pages are still stored', async () => {
       seed.keyValueStore.multiRemove = () => Promise.reject(new Error('disk I/O error'));
       await seed.repositories.deleteBusiness(seed.businessId);
 
@@ -198,7 +197,7 @@ describe.each([
 test('recovering the primary manifest ignores the pages of an interrupted commit', async () => {
   seed.keyValueStore.killProcessAfterWrites(1);
   await expect(
-    seed.repositories.createPeriod({ businessId: seed.businessId, ...JULY_QUARTER }),
+    seed.repositories.createPeriod({ businessId: seed.businessId, ...SEPTEMBER_QUARTER }),
   ).rejects.toThrow('terminated');
 
   const { repositories } = await restartWithDamage(['tallyroo-manifest']);
@@ -225,7 +224,7 @@ test('an altered line marks its period and corrects the totals', async () => {
   ]);
 });
 
-test('a foreign key does not hide the loss of a page', async () => {
+test('an unrelated key does not hide the loss of a page', async () => {
   await seed.keyValueStore.setItem('unrelated', 'value');
 
   const { repositories } = await damageFirstPage('periods', null);

@@ -62,7 +62,7 @@ async function interruptEachWrite(action, faultName) {
 }
 
 describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
-  test('is all or nothing when the process dies at any write', async () => {
+  test('is atomic when the process terminates at any write', async () => {
     for (const run of await interruptEachWrite(action, 'killProcessAfterWrites')) {
       const { repositories, onCorruptDocument } = await restartRepositories(run.keyValueStore);
 
@@ -71,7 +71,7 @@ describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
     }
   });
 
-  test('is all or nothing in the running app when the disk fills at any write', async () => {
+  test('is atomic in the running app when the disk fills at any write', async () => {
     for (const run of await interruptEachWrite(action, 'fillDiskAfterWrites')) {
       expect(await readAllRecords(run.repositories)).toEqual(run.expectedRecords);
     }

@@ -1,10 +1,5 @@
-import {
-  buildSaleInputs,
-  JULY_QUARTER,
-  openWithPeriod,
-  RULE_INPUT,
-  SALE_INPUT,
-} from './repository-setup';
+import { SEPTEMBER_QUARTER } from '../../fixtures/period-ranges';
+import { buildSaleInputs, openWithPeriod, RULE_INPUT, SALE_INPUT } from './repository-setup';
 
 const SALE = { ...SALE_INPUT, id: 'sale' };
 
@@ -203,12 +198,12 @@ describe('moveLine', () => {
 
     expect(repositories.getState().periods).toMatchObject([
       { lineTotals: { labelCents: { G1: 0 } } },
-      { ...JULY_QUARTER, status: 'draft', lineTotals: { labelCents: { G1: 110_00 } } },
+      { ...SEPTEMBER_QUARTER, status: 'draft', lineTotals: { labelCents: { G1: 110_00 } } },
     ]);
   });
 
   test('uses the existing period that contains the date', async () => {
-    const { id } = await repositories.createPeriod({ businessId, ...JULY_QUARTER });
+    const { id } = await repositories.createPeriod({ businessId, ...SEPTEMBER_QUARTER });
 
     await moveSale('2026-08-03');
 

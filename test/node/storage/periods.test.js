@@ -1,18 +1,15 @@
 import bundledRateTable from '../../../src/data/rate-table.json';
 import { buildFuelEntry, buildPayRun } from '../../builders';
+import { DECEMBER_QUARTER, MARCH_QUARTER, SEPTEMBER_QUARTER } from '../../fixtures/period-ranges';
 import {
   BUSINESS_INPUT,
-  JULY_QUARTER,
   listKeys,
   NOW,
-  OCTOBER_QUARTER,
   openWithPeriod,
   restartRepositories,
   RULE_INPUT,
   SALE_INPUT,
 } from './repository-setup';
-
-const JANUARY_QUARTER = { startDate: '2027-01-01', endDate: '2027-03-31' };
 
 let repositories, keyValueStore, businessId, periodId, getPeriod, saveTransactions;
 
@@ -26,7 +23,7 @@ describe('createPeriod', () => {
     const changes = { gstBasis: 'accrual', withholdingCycle: 'monthly' };
     await repositories.saveBusiness({ id: businessId, ...changes });
 
-    await repositories.createPeriod({ businessId, ...JANUARY_QUARTER });
+    await repositories.createPeriod({ businessId, ...MARCH_QUARTER });
 
     expect(repositories.getState().periods).toMatchObject([
       { gstBasis: 'cash', withholdingCycle: 'quarterly' },
@@ -38,7 +35,7 @@ describe('createPeriod', () => {
     const instalment = { instalmentMethod: 'amount', notionalAmount: 1200_00 };
     await repositories.updatePeriod(periodId, instalment);
 
-    const period = await repositories.createPeriod({ businessId, ...JANUARY_QUARTER });
+    const period = await repositories.createPeriod({ businessId, ...MARCH_QUARTER });
 
     expect(period).toMatchObject({ ...instalment, isInstalmentCarriedForward: true });
   });
@@ -56,7 +53,7 @@ describe('createPeriod', () => {
   });
 
   test('creates one period for two simultaneous calls', async () => {
-    const input = { businessId, ...JULY_QUARTER };
+    const input = { businessId, ...SEPTEMBER_QUARTER };
 
     await Promise.allSettled([repositories.createPeriod(input), repositories.createPeriod(input)]);
 
@@ -66,7 +63,7 @@ describe('createPeriod', () => {
   test('allows the same quarter in another business', async () => {
     const otherBusiness = await repositories.saveBusiness(BUSINESS_INPUT);
 
-    await repositories.createPeriod({ businessId: otherBusiness.id, ...OCTOBER_QUARTER });
+    await repositories.createPeriod({ businessId: otherBusiness.id, ...DECEMBER_QUARTER });
 
     expect(repositories.getState().periods).toHaveLength(2);
   });
@@ -74,9 +71,9 @@ describe('createPeriod', () => {
 
 describe('updatePeriod', () => {
   test('refuses the range of another period', async () => {
-    await repositories.createPeriod({ businessId, ...JULY_QUARTER });
+    await repositories.createPeriod({ businessId, ...SEPTEMBER_QUARTER });
 
-    await expect(repositories.updatePeriod(periodId, JULY_QUARTER)).rejects.toMatchObject({
+    await expect(repositories.updatePeriod(periodId, SEPTEMBER_QUARTER)).rejects.toMatchObject({
       userMessage: 'This business already has a period for Jul–Sep 2026.',
     });
   });
@@ -84,7 +81,7 @@ describe('updatePeriod', () => {
   test('recalculates the monthly withholding totals for a new range', async () => {
     await repositories.saveLines(periodId, 'payRuns', [buildPayRun({ date: '2026-11-16' })]);
 
-    await repositories.updatePeriod(periodId, JULY_QUARTER);
+    await repositories.updatePeriod(periodId, SEPTEMBER_QUARTER);
 
     expect(Object.keys(getPeriod().lineTotals.withholdingByMonth)).toEqual(['2026-09']);
   });
@@ -108,7 +105,7 @@ describe('a finalised period', () => {
   });
 
   async function moveLineIn() {
-    const draft = await repositories.createPeriod({ businessId, ...JULY_QUARTER });
+    const draft = await repositories.createPeriod({ businessId, ...SEPTEMBER_QUARTER });
     await repositories.moveLine(draft.id, 'transactions', SALE_INPUT);
   }
 

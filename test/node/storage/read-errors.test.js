@@ -1,7 +1,7 @@
+import { SEPTEMBER_QUARTER } from '../../fixtures/period-ranges';
 import {
   buildSaleInputs,
   BUSINESS_INPUT,
-  JULY_QUARTER,
   listKeys,
   openRepositories,
   openWithPeriod,
@@ -19,7 +19,7 @@ beforeEach(async () => {
   await seed.saveTransactions(buildSaleInputs(160));
   [pageKey] = listKeys(keyValueStore, 'transactions');
   const { businessId } = seed;
-  ({ id: julyPeriodId } = await repositories.createPeriod({ businessId, ...JULY_QUARTER }));
+  ({ id: julyPeriodId } = await repositories.createPeriod({ businessId, ...SEPTEMBER_QUARTER }));
 });
 
 function saveJulySale() {
@@ -83,7 +83,7 @@ describe('a page that stays unreadable', () => {
 
       await restoreText(otherPhone.repositories, file.text);
 
-      expect(otherPhone.repositories.getState().periods).toMatchObject([JULY_QUARTER]);
+      expect(otherPhone.repositories.getState().periods).toMatchObject([SEPTEMBER_QUARTER]);
     });
 
     test('is not deleted by restoring that file', async () => {

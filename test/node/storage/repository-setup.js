@@ -1,10 +1,9 @@
 import bundledRateTable from '../../../src/data/rate-table.json';
 import { createRepositories } from '../../../src/storage/create-repositories';
 import { createFakeKeyValueStore } from '../../fakes/create-fake-key-value-store';
+import { DECEMBER_QUARTER } from '../../fixtures/period-ranges';
 
 export const NOW = new Date(2027, 0, 8, 12).getTime();
-export const JULY_QUARTER = { startDate: '2026-07-01', endDate: '2026-09-30' };
-export const OCTOBER_QUARTER = { startDate: '2026-10-01', endDate: '2026-12-31' };
 export const BUSINESS_INPUT = { name: 'Wattle Lane Joinery', gstBasis: 'cash', cycle: 'quarterly' };
 export const SALE_INPUT = {
   kind: 'sale',
@@ -51,7 +50,7 @@ export async function openWithPeriod(options) {
   const setup = await openRepositories(options);
   const { repositories } = setup;
   const { id: businessId } = await repositories.saveBusiness(BUSINESS_INPUT);
-  const { id: periodId } = await repositories.createPeriod({ businessId, ...OCTOBER_QUARTER });
+  const { id: periodId } = await repositories.createPeriod({ businessId, ...DECEMBER_QUARTER });
   return {
     ...setup,
     businessId,

@@ -8,8 +8,8 @@ import {
   buildPurchase,
   buildSale,
 } from '../../builders';
+import { AMOUNT_METHOD } from './tax-builders';
 
-const AMOUNT_METHOD = { instalmentMethod: 'amount', notionalAmount: 2500_00 };
 const VARIED_AMOUNT = { ...AMOUNT_METHOD, variedAmount: 0, variationReason: '21' };
 const RATE_METHOD = { instalmentMethod: 'rate', instalmentIncome: 900_50, instalmentRate: 5 };
 

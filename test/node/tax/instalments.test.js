@@ -5,13 +5,15 @@ import {
   sumEarlierInstalments,
 } from '../../../src/lib/tax/instalments';
 import { buildManualEntry, buildPeriod, buildPeriodRecords } from '../../builders';
+import {
+  DECEMBER,
+  DECEMBER_QUARTER,
+  JUNE_2026_QUARTER,
+  NOVEMBER,
+  SEPTEMBER_QUARTER,
+} from '../../fixtures/period-ranges';
+import { AMOUNT_METHOD } from './tax-builders';
 
-const JUNE_QUARTER = { startDate: '2026-04-01', endDate: '2026-06-30' };
-const SEPTEMBER_QUARTER = { startDate: '2026-07-01', endDate: '2026-09-30' };
-const DECEMBER_QUARTER = { startDate: '2026-10-01', endDate: '2026-12-31' };
-const NOVEMBER = { startDate: '2026-11-01', endDate: '2026-11-30' };
-const DECEMBER = { startDate: '2026-12-01', endDate: '2026-12-31' };
-const AMOUNT_METHOD = { instalmentMethod: 'amount', notionalAmount: 2500_00 };
 const RATE_METHOD = { instalmentMethod: 'rate', instalmentIncome: 40_000_00, instalmentRate: 5 };
 
 describe('calculateInstalment', () => {
@@ -67,7 +69,7 @@ test.each([
 
 describe('sumEarlierInstalments', () => {
   test('counts only earlier periods of the same financial year', () => {
-    const periods = [JUNE_QUARTER, SEPTEMBER_QUARTER, DECEMBER_QUARTER].map(range =>
+    const periods = [JUNE_2026_QUARTER, SEPTEMBER_QUARTER, DECEMBER_QUARTER].map(range =>
       buildPeriod({ ...range, ...AMOUNT_METHOD }),
     );
 
@@ -103,7 +105,7 @@ describe('carryForwardInstalment', () => {
 
   test.each([
     ['the varied rate within a financial year', SEPTEMBER_QUARTER, 3],
-    ['the ATO’s rate into a new financial year', JUNE_QUARTER, 5],
+    ['the ATO’s rate into a new financial year', JUNE_2026_QUARTER, 5],
   ])('carries %s, without the income', (_, range, instalmentRate) => {
     const previousPeriod = buildPeriod({ ...range, ...RATE_METHOD, variedRate: 3 });
 
@@ -121,7 +123,7 @@ describe('carryForwardInstalment', () => {
 
   test.each([
     ['a mid-quarter month', NOVEMBER],
-    ['an earlier quarter', JUNE_QUARTER],
+    ['an earlier quarter', JUNE_2026_QUARTER],
   ])('carries nothing onto %s', (_, range) => {
     expect(carryForwardInstalment(range, [septemberPeriod]).instalmentMethod).toBe('none');
   });

@@ -1,8 +1,5 @@
 import { listRemainingPayDates } from '../../../src/lib/tax/repeat-pay';
-
-const DECEMBER_QUARTER = { startDate: '2026-10-01', endDate: '2026-12-31' };
-const MARCH_QUARTER = { startDate: '2027-01-01', endDate: '2027-03-31' };
-const JUNE_QUARTER = { startDate: '2027-04-01', endDate: '2027-06-30' };
+import { DECEMBER_QUARTER, JUNE_QUARTER, MARCH_QUARTER } from '../../fixtures/period-ranges';
 
 test('follows the first weekly pay of a 13-week quarter with 12 more', () => {
   expect(

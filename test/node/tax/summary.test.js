@@ -3,14 +3,10 @@ import {
   buildFuelEntry,
   buildManualEntry,
   buildPayRun,
-  buildPeriodRecords,
   buildPurchase,
   buildSale,
 } from '../../builders';
-
-function summarise(records, roundSummary = true) {
-  return calculateSummary(buildPeriodRecords(records), { roundSummary });
-}
+import { buildSummary } from './tax-builders';
 
 test('summarises a bare period with no line arrays as complete and nil', () => {
   const period = { startDate: '2026-10-01', endDate: '2026-12-31' };
@@ -33,11 +29,11 @@ describe('G1', () => {
     ['a GST-free sale', { includesGst: false, gstStatus: 'gstFree' }, 110_00],
     ['an input-taxed sale', { gstStatus: 'inputTaxed' }, 110_00],
   ])('counts %s', (_, overrides, expectedCents) => {
-    expect(summarise({ transactions: [buildSale(overrides)] }).labels.G1).toBe(expectedCents);
+    expect(buildSummary({ transactions: [buildSale(overrides)] }).labels.G1).toBe(expectedCents);
   });
 
   test('is zero with a warning when refunds exceed sales', () => {
-    const summary = summarise({ transactions: [buildSale({ refundType: 'samePeriod' })] });
+    const summary = buildSummary({ transactions: [buildSale({ refundType: 'samePeriod' })] });
 
     expect(summary).toMatchObject({ labels: { G1: 0 }, hasNegativeSales: true });
   });
@@ -58,14 +54,14 @@ describe('1A and 1B', () => {
       0,
     ],
   ])('%s', (_, transactions, expectedSalesGst, expectedPurchasesGst) => {
-    expect(summarise({ transactions }).labels).toMatchObject({
+    expect(buildSummary({ transactions }).labels).toMatchObject({
       '1A': expectedSalesGst,
       '1B': expectedPurchasesGst,
     });
   });
 
   test('adds manual entries before moving a negative label', () => {
-    const summary = summarise({
+    const summary = buildSummary({
       transactions: [saleRefund],
       manualEntries: [buildManualEntry({ label: '1A', amount: 80_00 })],
     });
@@ -87,7 +83,7 @@ test('adds each label to its side of the net amount', () => {
     '7D': 512_00,
   };
 
-  const summary = summarise({
+  const summary = buildSummary({
     period: { instalmentMethod: 'amount', notionalAmount: 64_00 },
     manualEntries: Object.entries(amountsByLabel).map(([label, amount]) =>
       buildManualEntry({ label, amount }),
@@ -103,7 +99,7 @@ test('adds each label to its side of the net amount', () => {
 test('keeps the whole-dollar amount to lodge when roundSummary is off', () => {
   const transactions = [buildSale({ gstCents: 100_10 }), buildPurchase({ gstCents: 50_90 })];
 
-  expect(summarise({ transactions }, false)).toMatchObject({
+  expect(buildSummary({ transactions }, false)).toMatchObject({
     netCents: 49_20,
     netCentsToLodge: 50_00,
   });
@@ -114,12 +110,12 @@ test('is exact for 20,000 sales of the maximum amount', () => {
     buildSale({ amount: 999_999_999_99, includesGst: false }),
   );
 
-  expect(summarise({ transactions }, false).labels.G1).toBe(21_999_999_999_800_00);
+  expect(buildSummary({ transactions }, false).labels.G1).toBe(21_999_999_999_800_00);
 });
 
 describe('withholding', () => {
   test('an override of zero replaces the calculated amount', () => {
-    expect(summarise({ payRuns: [buildPayRun({ withheldOverride: 0 })] }).labels.W2).toBe(0);
+    expect(buildSummary({ payRuns: [buildPayRun({ withheldOverride: 0 })] }).labels.W2).toBe(0);
   });
 
   test('a monthly withholder reports an out-of-period pay in the nearest month', () => {
@@ -128,7 +124,7 @@ describe('withholding', () => {
       buildPayRun({ date: '2027-01-01', gross: 200_00 }),
     ];
 
-    expect(summarise({ period: { withholdingCycle: 'monthly' }, payRuns })).toMatchObject({
+    expect(buildSummary({ period: { withholdingCycle: 'monthly' }, payRuns })).toMatchObject({
       labels: { W1: 200_00 },
       monthlyStatements: [{ labels: { W1: 100_00 } }, { labels: { W1: 0 } }],
     });
@@ -137,7 +133,7 @@ describe('withholding', () => {
   test('a monthly BAS has no separate statements', () => {
     const period = { startDate: '2026-11-01', endDate: '2026-11-30', withholdingCycle: 'monthly' };
 
-    expect(summarise({ period, payRuns: [buildPayRun()] })).toMatchObject({
+    expect(buildSummary({ period, payRuns: [buildPayRun()] })).toMatchObject({
       labels: { W1: 1450_00 },
       monthlyStatements: [],
     });
@@ -173,7 +169,7 @@ test.each([
     'G1 1A 1B W1 W2 W4 W3 W5 4 5B 7C 7D 8A 8B 9',
   ],
 ])('%s marks the labels that depend on it as incomplete', (_, records, expectedCodes) => {
-  expect(summarise(records)).toMatchObject({
+  expect(buildSummary(records)).toMatchObject({
     isComplete: false,
     incompleteLabels: expectedCodes.split(' '),
   });

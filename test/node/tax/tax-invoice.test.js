@@ -9,6 +9,6 @@ test.each([
   [{ amount: 75_01, includesGst: false }, true],
   [{ amount: 500_00, gstStatus: 'gstFree' }, false],
   [{ amount: 500_00, refundType: 'samePeriod' }, false],
-])('a purchase with %j needs a tax invoice: %s', (fields, expected) => {
-  expect(isTaxInvoiceRequired(buildPurchase(fields), rateTable)).toBe(expected);
+])('a purchase with %j needs a tax invoice: %s', (fields, expectedResult) => {
+  expect(isTaxInvoiceRequired(buildPurchase(fields), rateTable)).toBe(expectedResult);
 });

@@ -1,16 +1,6 @@
 // The examples of docs/calculations.md, which gives the source of each expected value.
-import { calculateSummary } from '../../../src/lib/tax/summary';
-import {
-  buildFuelEntry,
-  buildManualEntry,
-  buildPeriodRecords,
-  buildPurchase,
-  buildSale,
-} from '../../builders';
-
-function summarise(records, roundSummary = true) {
-  return calculateSummary(buildPeriodRecords(records), { roundSummary });
-}
+import { buildFuelEntry, buildManualEntry, buildPurchase, buildSale } from '../../builders';
+import { buildSummary } from './tax-builders';
 
 test('a car, fuel and a service at 10% business use give 1B $330', () => {
   const transactions = [
@@ -19,7 +9,7 @@ test('a car, fuel and a service at 10% business use give 1B $330', () => {
     buildPurchase({ amount: 2200_00, businessUsePercent: 10 }),
   ];
 
-  expect(summarise({ transactions }).labels['1B']).toBe(330_00);
+  expect(buildSummary({ transactions }).labels['1B']).toBe(330_00);
 });
 
 test('a $91,315 car in 2025–26 is capped at 1B $6,334', () => {
@@ -30,7 +20,7 @@ test('a $91,315 car in 2025–26 is capped at 1B $6,334', () => {
     date: '2025-07-12',
   });
 
-  expect(summarise({ transactions: [car] }).labels['1B']).toBe(6334_00);
+  expect(buildSummary({ transactions: [car] }).labels['1B']).toBe(6334_00);
 });
 
 test.each([
@@ -45,20 +35,20 @@ test.each([
       categoryId: 'carPurchase',
     });
 
-    expect(summarise({ transactions: [car] }, roundSummary).labels['1B']).toBe(expectedCents);
+    expect(buildSummary({ transactions: [car] }, roundSummary).labels['1B']).toBe(expectedCents);
   },
 );
 
 test('insurance with stamp duty claims the $120 of GST on its invoice', () => {
   const insurance = buildPurchase({ amount: 1330_00, invoiceGstCents: 120_00 });
 
-  expect(summarise({ transactions: [insurance] }, false).labels['1B']).toBe(120_00);
+  expect(buildSummary({ transactions: [insurance] }, false).labels['1B']).toBe(120_00);
 });
 
 test('refunding $220,000 of last month’s sales gives 1B $20,000', () => {
   const refund = buildSale({ amount: 220_000_00, refundType: 'priorPeriod' });
 
-  expect(summarise({ transactions: [refund] }).labels).toMatchObject({
+  expect(buildSummary({ transactions: [refund] }).labels).toMatchObject({
     G1: 0,
     '1A': 0,
     '1B': 20_000_00,
@@ -73,7 +63,7 @@ test.each([
   (instalmentIncome, instalmentRate, expectedCents) => {
     const period = { instalmentMethod: 'rate', instalmentIncome, instalmentRate };
 
-    expect(summarise({ period }).labels['5A']).toBe(expectedCents);
+    expect(buildSummary({ period }).labels['5A']).toBe(expectedCents);
   },
 );
 
@@ -86,11 +76,11 @@ test.each([
     buildFuelEntry({ litres: 8570, rateOverride: 16.9 }),
   ];
 
-  expect(summarise({ fuelEntries }, roundSummary).labels['7D']).toBe(expectedCents);
+  expect(buildSummary({ fuelEntries }, roundSummary).labels['7D']).toBe(expectedCents);
 });
 
 test('a monthly withholder pays $5,000 on each of two statements and $7,000 on the BAS', () => {
-  const summary = summarise({
+  const summary = buildSummary({
     period: { withholdingCycle: 'monthly' },
     transactions: [buildSale({ amount: 22_000_00 })],
     manualEntries: ['2026-10-31', '2026-11-30', '2026-12-31'].map(date =>
@@ -110,5 +100,5 @@ test('a monthly withholder pays $5,000 on each of two statements and $7,000 on t
 test('1A $100.10 and 1B $50.90 give $50 payable', () => {
   const transactions = [buildSale({ gstCents: 100_10 }), buildPurchase({ gstCents: 50_90 })];
 
-  expect(summarise({ transactions }).netCents).toBe(50_00);
+  expect(buildSummary({ transactions }).netCents).toBe(50_00);
 });

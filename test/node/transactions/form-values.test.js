@@ -25,7 +25,7 @@ test('a category sets the kind and GST status', () => {
   });
 });
 
-test('a category brings the business use of its latest line', () => {
+test('a category copies the business use of its latest line', () => {
   expect(chooseCategory('fuel', buildPurchase(), [fuelPurchase]).businessUsePercent).toBe('60');
 });
 

@@ -72,13 +72,16 @@ describe('previewPay', () => {
   test.each([
     [true, true],
     [false, false],
-  ])('needs a date only if its own table changes (study loan: %s)', (hasStudyLoan, expected) => {
-    const formValues = buildFormValues({ date: '', hasStudyLoan });
+  ])(
+    'needs a date only if its own table changes (study loan: %s)',
+    (hasStudyLoan, expectedResult) => {
+      const formValues = buildFormValues({ date: '', hasStudyLoan });
 
-    const preview = previewPay(formValues, { period: SEPTEMBER_2025_QUARTER, rateTable });
+      const preview = previewPay(formValues, { period: SEPTEMBER_2025_QUARTER, rateTable });
 
-    expect(preview.isDateRequired).toBe(expected);
-  });
+      expect(preview.isDateRequired).toBe(expectedResult);
+    },
+  );
 
   test('reports a missing table before a date is picked in a period after the last table', () => {
     const period = { startDate: '2027-07-01', endDate: '2027-09-30' };

@@ -51,7 +51,7 @@ describe('createRepeatPayFormSchema', () => {
     expect(parseForm(overrides).message).toBe(expectedMessage);
   });
 
-  test('says so when every date already has the pay', () => {
+  test('refuses a schedule in which every date already has the pay', () => {
     const { message } = parseForm({ date: '2026-12-25' }, [buildPayRun({ date: '2026-12-25' })]);
 
     expect(message).toBe('Cabinetmaker already has a pay on each of these dates');

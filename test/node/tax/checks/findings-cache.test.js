@@ -6,7 +6,7 @@ function buildCheckInput() {
   return { period, lines, previousPeriod: null };
 }
 
-test('reuses the findings after a label is ticked off', () => {
+test('reuses the findings after a label is copied', () => {
   const input = buildCheckInput();
   const findings = loadFindings(input);
 

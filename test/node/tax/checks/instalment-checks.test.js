@@ -1,7 +1,7 @@
 import { buildPeriod } from '../../../builders';
+import { SEPTEMBER_QUARTER } from '../../../fixtures/period-ranges';
+import { AMOUNT_METHOD } from '../tax-builders';
 import { listFindingKinds, runChecks } from './run-checks';
-
-const AMOUNT_METHOD = { instalmentMethod: 'amount', notionalAmount: 2500_00 };
 
 test('names the figures that the rate method lacks', () => {
   const [finding] = runChecks({ period: { instalmentMethod: 'rate' } });
@@ -28,8 +28,7 @@ test('asks for T8 with a varied amount', () => {
 });
 
 describe('an instalment last quarter and none now', () => {
-  const LAST_QUARTER = { startDate: '2026-07-01', endDate: '2026-09-30' };
-  const previousPeriod = buildPeriod({ ...LAST_QUARTER, ...AMOUNT_METHOD });
+  const previousPeriod = buildPeriod({ ...SEPTEMBER_QUARTER, ...AMOUNT_METHOD });
 
   test.each([
     ['the next quarter', {}],
@@ -47,6 +46,6 @@ describe('an instalment last quarter and none now', () => {
   });
 
   test('accepts a business that pays no instalments', () => {
-    expect(runChecks({}, buildPeriod(LAST_QUARTER))).toEqual([]);
+    expect(runChecks({}, buildPeriod(SEPTEMBER_QUARTER))).toEqual([]);
   });
 });

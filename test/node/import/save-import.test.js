@@ -4,7 +4,14 @@ import { answerImportPlan, buildImportChanges } from '../../../src/lib/import/pl
 import { answerStoredLines } from '../../../src/lib/import/review/stored-review';
 import { summariseTotals } from '../../../src/lib/tax/summary';
 import { openWithPeriod } from '../storage/repository-setup';
-import { answerLargestGroup, buildCategoryAnswer, buildPlan, buildRow } from './import-builders';
+import {
+  answerLargestGroup,
+  buildCategoryAnswer,
+  buildPlan,
+  buildRow,
+  FULL_GST_ANSWER,
+  OMIT_ANSWER,
+} from './import-builders';
 import { readSample } from './statement-samples';
 
 const CATEGORY_IDS_BY_GROUP_KEY = {
@@ -46,10 +53,7 @@ test('answering stored payouts completes the summary', async () => {
   const period = setup.getPeriod();
   await saveChanges(setup, buildImportChanges(buildPlan([buildRow('UBER BV', 77_00)], { period })));
 
-  for (const answer of [
-    { type: 'fees', feeCents: 33_00 },
-    { type: 'fullGst', chargesFullGst: true },
-  ]) {
+  for (const answer of [{ type: 'fees', feeCents: 33_00 }, FULL_GST_ANSWER]) {
     const review = { transactions: await setup.readTransactions(), rules: [], period, rateTable };
     await saveChanges(setup, answerStoredLines(review, {}, answer));
   }
@@ -93,9 +97,7 @@ describe('an $80 payout imported again after its sale was deleted and its $30 fe
   });
 
   test('keeps the fee line when the payout is left out after its fees are given', async () => {
-    const omission = { type: 'inclusion', isIncluded: false };
-
-    expect(await importRows([feeLine], buildFeesAnswer(40_00), omission)).toEqual([feeLine]);
+    expect(await importRows([feeLine], buildFeesAnswer(40_00), OMIT_ANSWER)).toEqual([feeLine]);
   });
 
   test('refuses new fees when the fee line has moved to another period', async () => {
