@@ -103,7 +103,7 @@ describe('label working', () => {
 
     await pressButton('Edit instalment');
 
-    expect(screen.getByDisplayValue(/^2744/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('2,744.00')).toBeOnTheScreen();
   });
 
   test('lists only its own month for a monthly statement', async () => {
