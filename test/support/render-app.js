@@ -13,6 +13,8 @@ const DEFAULT_BUSINESS = {
   withholdingCycle: 'quarterly',
 };
 
+const DEFAULT_RANGE = { startDate: '2026-10-01', endDate: '2026-12-31' };
+
 async function openRepositories(services, rateTable) {
   const repositories = createRepositories({ ...services, rateTable, onCorruptDocument: jest.fn() });
   await repositories.openRecords();
@@ -20,7 +22,7 @@ async function openRepositories(services, rateTable) {
 }
 
 async function seedPeriod(repositories, businessId, periodSeed) {
-  const { startDate = '2026-10-01', endDate = '2026-12-31', status, ...content } = periodSeed;
+  const { startDate, endDate, status, ...content } = { ...DEFAULT_RANGE, ...periodSeed };
   const {
     transactions = [],
     payRuns = [],
@@ -30,12 +32,8 @@ async function seedPeriod(repositories, businessId, periodSeed) {
   } = content;
   const period = await repositories.createPeriod({ businessId, startDate, endDate });
   await repositories.updatePeriod(period.id, changes);
-  for (const [lineType, lines] of Object.entries({
-    transactions,
-    payRuns,
-    fuelEntries,
-    manualEntries,
-  })) {
+  const linesByType = { transactions, payRuns, fuelEntries, manualEntries };
+  for (const [lineType, lines] of Object.entries(linesByType)) {
     const inputs = lines.map(({ id, periodId, ...input }) => input);
     await repositories.saveLines(period.id, lineType, inputs);
   }
@@ -47,7 +45,6 @@ async function seedPeriod(repositories, businessId, periodSeed) {
 /**
  * Stores `businesses`, then renders the whole app. A business has optional fields and `periods`;
  * a period (October to December 2026 by default) has optional fields and arrays of lines.
- * Returns `services`, and `readStoredRecords()` for what a restart would find.
  */
 export async function renderApp({
   businesses = [],
@@ -66,7 +63,10 @@ export async function renderApp({
   return launchApp({ services, rateTable });
 }
 
-/** Renders the whole app on whatever `services.keyValueStore` holds. */
+/**
+ * Renders the whole app on the content of `services.keyValueStore`. The returned functions read what
+ * a restart would find. `readStoredLines(lineType)` reads October to December 2026.
+ */
 export async function launchApp({
   services = createFakeServices(),
   rateTable = bundledRateTable,
@@ -85,7 +85,16 @@ export async function launchApp({
     }));
     return { settings, businesses, periods: await Promise.all(periodsWithLines) };
   }
-  return { services, readStoredRecords };
+  async function readStoredPeriod(startDate = DEFAULT_RANGE.startDate) {
+    const { periods } = await readStoredRecords();
+    return periods.find(period => period.startDate === startDate);
+  }
+
+  async function readStoredLines(lineType) {
+    return (await readStoredPeriod())[lineType];
+  }
+
+  return { services, readStoredRecords, readStoredPeriod, readStoredLines };
 }
 
 /** Renders the app with one business, and opens the workspace of its October to December 2026. */

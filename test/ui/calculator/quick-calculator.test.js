@@ -130,7 +130,7 @@ test('stores nothing until the line’s form is saved', async () => {
 
   await addToDraft();
 
-  expect((await app.readStoredRecords()).periods[0].fuelEntries).toEqual([]);
+  expect(await app.readStoredLines('fuelEntries')).toEqual([]);
 });
 
 test('does not carry the default date into a period that has ended', async () => {
@@ -150,7 +150,7 @@ test('adds a GST-exclusive amount to the chosen period', async () => {
   await addToDraft();
   await pressButton('Save');
 
-  expect((await app.readStoredRecords()).periods[0].transactions).toMatchObject([
+  expect(await app.readStoredLines('transactions')).toMatchObject([
     { amount: 200_00, includesGst: false, gstCents: 20_00 },
   ]);
 });
@@ -164,12 +164,12 @@ test('adds a pay to the chosen period on the date picked in the calculator', asy
   await enterText('Employee', 'Mia');
   await pressButton('Save');
 
-  expect((await app.readStoredRecords()).periods[0].payRuns).toMatchObject([
+  expect(await app.readStoredLines('payRuns')).toMatchObject([
     { gross: 1282_00, withheldCalc: 229_00, date: '2026-12-18' },
   ]);
 });
 
-test('leads to the business form when there is no business', async () => {
+test('opens the business form when there is no business', async () => {
   await openCalculator('GST');
   await enterText('Amount', '110');
 

@@ -24,16 +24,18 @@ describe('before the import', () => {
   });
 
   test('completes a payment whose receipt shows no GST in one tap', async () => {
-    const { readStoredTransactions } = await renderImport(buildCsv(INSURANCE_ROW));
+    const { readStoredLines } = await renderImport(buildCsv(INSURANCE_ROW));
 
     await pressButton('No GST');
     await commitImport();
 
-    expect(await readStoredTransactions()).toMatchObject([{ gstCents: 0, needsReview: false }]);
+    expect(await readStoredLines('transactions')).toMatchObject([
+      { gstCents: 0, needsReview: false },
+    ]);
   });
 
   test('keeps the category of one row when the rest of its payee is categorised', async () => {
-    const { readStoredTransactions } = await renderImport(TWO_PURCHASES);
+    const { readStoredLines } = await renderImport(TWO_PURCHASES);
     await pressButton(/^Boltwattle Hardware/);
     await pressButton(/20 Nov 2026/);
     await pressButton(/^Category/);
@@ -44,14 +46,14 @@ describe('before the import', () => {
     await pressButton('Equipment');
     await commitImport();
 
-    expect(await readStoredTransactions()).toMatchObject([
+    expect(await readStoredLines('transactions')).toMatchObject([
       { categoryId: 'equipment' },
       { categoryId: 'ownerDrawings' },
     ]);
   });
 
-  test('leaves one row out', async () => {
-    const { readStoredTransactions } = await renderImport(TWO_PURCHASES);
+  test('omits one row', async () => {
+    const { readStoredLines } = await renderImport(TWO_PURCHASES);
     await pressButton(/^Boltwattle Hardware/);
     await pressButton(/20 Nov 2026/);
 
@@ -59,11 +61,11 @@ describe('before the import', () => {
     await pressButton('Back');
     await commitImport();
 
-    expect(await readStoredTransactions()).toMatchObject([{ amount: 110_00 }]);
+    expect(await readStoredLines('transactions')).toMatchObject([{ amount: 110_00 }]);
   });
 
   test('claims only the business share of a payee', async () => {
-    const { readStoredTransactions } = await renderImport(buildCsv('16/11/2026,TELSTRA,-110.00'));
+    const { readStoredLines } = await renderImport(buildCsv('16/11/2026,TELSTRA,-110.00'));
     await pressButton(/^Telstra/);
     await pressButton(/^Business use/);
 
@@ -72,7 +74,7 @@ describe('before the import', () => {
     await pressButton('Back');
     await commitImport();
 
-    expect(await readStoredTransactions()).toMatchObject([{ gstCents: 6_00 }]);
+    expect(await readStoredLines('transactions')).toMatchObject([{ gstCents: 6_00 }]);
   });
 
   test('refuses receipt GST above one eleventh', async () => {
@@ -93,7 +95,7 @@ describe('before the import', () => {
     await pressButton('Save');
     await commitImport();
 
-    expect(await app.readStoredTransactions()).toMatchObject([
+    expect(await app.readStoredLines('transactions')).toMatchObject([
       { kind: 'sale', amount: 100_00 },
       { kind: 'purchase', amount: 2_00 },
     ]);
@@ -106,7 +108,7 @@ describe('before the import', () => {
     await pressButton('Yes, confirm 2 rows');
     await commitImport();
 
-    expect(await app.readStoredTransactions()).toMatchObject([
+    expect(await app.readStoredLines('transactions')).toMatchObject([
       { needsReview: false },
       { needsReview: false },
     ]);
@@ -122,34 +124,36 @@ describe('after the import', () => {
   }
 
   test('saves an answer at once', async () => {
-    const { readStoredTransactions } = await renderStoredReview();
+    const { readStoredLines } = await renderStoredReview();
     await pressButton('Enter the GST');
 
     await enterText('Total GST', '120');
     await pressButton('Save');
 
     expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
-    expect(await readStoredTransactions()).toMatchObject([
+    expect(await readStoredLines('transactions')).toMatchObject([
       { gstCents: 120_00, needsReview: false },
     ]);
   });
 
   test('undoes a saved answer', async () => {
-    const { readStoredTransactions } = await renderStoredReview();
+    const { readStoredLines } = await renderStoredReview();
     await pressButton('Charges full GST');
 
     await pressButton('Undo');
 
-    expect(await readStoredTransactions()).toMatchObject([{ gstCents: 0, needsReview: true }]);
+    expect(await readStoredLines('transactions')).toMatchObject([
+      { gstCents: 0, needsReview: true },
+    ]);
   });
 
   test('deletes the rows of a payee', async () => {
-    const { readStoredTransactions } = await renderStoredReview();
+    const { readStoredLines } = await renderStoredReview();
     await pressButton(/^Allianz/);
 
     await pressButton('Delete this row');
 
     expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
-    expect(await readStoredTransactions()).toEqual([]);
+    expect(await readStoredLines('transactions')).toEqual([]);
   });
 });

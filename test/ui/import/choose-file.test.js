@@ -21,7 +21,7 @@ test('explains how to get a CSV after the picker is cancelled', async () => {
 test.each([
   ['a PDF', { name: 'statement.pdf', text: '%PDF-1.7' }, /This file is a PDF/],
   ['a file with only a header', { text: buildCsv() }, /This file has no transactions/],
-])('names the cause of refusing %s', async (_title, file, expectedMessage) => {
+])('names the cause of refusing %s', async (_caseName, file, expectedMessage) => {
   await chooseStatement(await renderWorkspace(), file);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -50,7 +50,9 @@ test('imports unsigned amounts in the direction that the user confirms', async (
   await pressButton('Use these columns');
   await commitImport();
 
-  expect(await app.readStoredTransactions()).toMatchObject([{ kind: 'purchase', amount: 110_00 }]);
+  expect(await app.readStoredLines('transactions')).toMatchObject([
+    { kind: 'purchase', amount: 110_00 },
+  ]);
 });
 
 test('imports with a column that the user assigns from the review', async () => {
@@ -61,7 +63,9 @@ test('imports with a column that the user assigns from the review', async () => 
   await pressButton('Use these columns');
   await commitImport();
 
-  expect(await app.readStoredTransactions()).toMatchObject([{ description: 'Kitchen refit' }]);
+  expect(await app.readStoredLines('transactions')).toMatchObject([
+    { description: 'Kitchen refit' },
+  ]);
 });
 
 test('lists a skipped row with its line number and reason', async () => {

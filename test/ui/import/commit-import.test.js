@@ -19,7 +19,7 @@ test('offers nothing to import from a file that is already imported', async () =
   await chooseStatement(app, { text: STATEMENT });
 
   expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();
-  expect(await app.readStoredTransactions()).toHaveLength(1);
+  expect(await app.readStoredLines('transactions')).toHaveLength(1);
 });
 
 test('imports an identical row of a second account when the user includes it', async () => {
@@ -32,7 +32,7 @@ test('imports an identical row of a second account when the user includes it', a
   await pressButton('Back');
   await commitImport();
 
-  expect(await app.readStoredTransactions()).toHaveLength(3);
+  expect(await app.readStoredLines('transactions')).toHaveLength(3);
 });
 
 test('recognises a row whose line was moved to the previous period', async () => {
@@ -57,11 +57,11 @@ test('imports a possible duplicate that the user includes', async () => {
   await pressButton('Back');
   await commitImport();
 
-  expect(await app.readStoredTransactions()).toHaveLength(2);
+  expect(await app.readStoredLines('transactions')).toHaveLength(2);
 });
 
 test('keeps the review and its choices for a retry after a failed write', async () => {
-  const { services, readStoredTransactions } = await renderImport(STATEMENT);
+  const { services, readStoredLines } = await renderImport(STATEMENT);
   await pressButton('Equipment');
   services.keyValueStore.failNextWrite();
 
@@ -69,7 +69,7 @@ test('keeps the review and its choices for a retry after a failed write', async 
   await screen.findByText(/^Couldn’t save/);
   await commitImport();
 
-  expect(await readStoredTransactions()).toMatchObject([{ categoryId: 'equipment' }]);
+  expect(await readStoredLines('transactions')).toMatchObject([{ categoryId: 'equipment' }]);
 });
 
 test('asks before Close discards choices', async () => {
@@ -82,12 +82,12 @@ test('asks before Close discards choices', async () => {
 });
 
 test('undoes an import from its toast', async () => {
-  const { readStoredTransactions } = await renderImport(STATEMENT);
+  const { readStoredLines } = await renderImport(STATEMENT);
   await commitImport();
 
   await pressButton('Undo');
 
-  expect(await readStoredTransactions()).toEqual([]);
+  expect(await readStoredLines('transactions')).toEqual([]);
 });
 
 test('removes an earlier import and keeps typed lines', async () => {
@@ -99,5 +99,5 @@ test('removes an earlier import and keeps typed lines', async () => {
   await pressButton('Remove import of 1 row · 16 Nov');
   await pressButton('Remove import');
 
-  expect(await app.readStoredTransactions()).toMatchObject([{ description: 'Typed' }]);
+  expect(await app.readStoredLines('transactions')).toMatchObject([{ description: 'Typed' }]);
 });

@@ -22,11 +22,7 @@ export async function renderImport(text, options) {
   const app = await renderWorkspace(options);
   await chooseStatement(app, { text });
 
-  async function readStoredTransactions() {
-    const { periods } = await app.readStoredRecords();
-    return periods.find(({ startDate }) => startDate === '2026-10-01').transactions;
-  }
-  return { ...app, readStoredTransactions };
+  return app;
 }
 
 export async function commitImport() {

@@ -17,9 +17,9 @@ async function importFirstQuarter() {
 }
 
 test('completes 200 rows with one tap for each unknown payee plus three', async () => {
-  const { readStoredTransactions } = await importFirstQuarter();
+  const { readStoredLines } = await importFirstQuarter();
 
-  const transactions = await readStoredTransactions();
+  const transactions = await readStoredLines('transactions');
 
   expect(transactions.filter(line => !line.needsReview)).toHaveLength(200);
   expect(screen.getByRole('tab', { name: 'GST' })).toBeSelected();
@@ -33,7 +33,6 @@ test('completes the next quarter from the same payees in three taps', async () =
   await chooseStatement(app, { text: buildQuarterStatement(NEXT_QUARTER) });
   await commitImport();
 
-  const { periods } = await app.readStoredRecords();
-  const { transactions } = periods.find(({ startDate }) => startDate === '2027-01-01');
+  const { transactions } = await app.readStoredPeriod(NEXT_QUARTER.startDate);
   expect(transactions.filter(line => !line.needsReview)).toHaveLength(200);
 });

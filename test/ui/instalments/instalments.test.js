@@ -15,10 +15,6 @@ function renderSection(options) {
   return renderWorkspace({ tab: 'Instalments', ...options });
 }
 
-async function readPeriod({ readStoredRecords }) {
-  return (await readStoredRecords()).periods.at(-1);
-}
-
 async function startVariation() {
   const app = await renderSection({ earlierPeriods: EARLIER_PERIODS });
   await pressButton('Edit instalment');
@@ -45,7 +41,10 @@ test('stores the suggested varied amount', async () => {
   await pickOption('T4 · Reason for varying', '23');
   await pressButton('Save');
 
-  expect(await readPeriod(app)).toMatchObject({ variedAmount: 2_000_00, variationReason: '23' });
+  expect(await app.readStoredPeriod()).toMatchObject({
+    variedAmount: 2_000_00,
+    variationReason: '23',
+  });
 });
 
 test('suggests from the typed instalments so far', async () => {
@@ -70,7 +69,7 @@ test('confirms an instalment that was carried forward', async () => {
 
   await pressButton('Confirm');
 
-  expect(await readPeriod(app)).toMatchObject({
+  expect(await app.readStoredPeriod()).toMatchObject({
     ...AMOUNT_INSTALMENT,
     isInstalmentCarriedForward: false,
   });
@@ -88,7 +87,10 @@ test('removes an instalment', async () => {
 
   await pressButton('Remove instalment');
 
-  expect(await readPeriod(app)).toMatchObject({ instalmentMethod: 'none', notionalAmount: null });
+  expect(await app.readStoredPeriod()).toMatchObject({
+    instalmentMethod: 'none',
+    notionalAmount: null,
+  });
 });
 
 test('restores a removed instalment on Undo', async () => {
@@ -97,7 +99,7 @@ test('restores a removed instalment on Undo', async () => {
 
   await pressButton('Undo');
 
-  expect(await readPeriod(app)).toMatchObject(AMOUNT_INSTALMENT);
+  expect(await app.readStoredPeriod()).toMatchObject(AMOUNT_INSTALMENT);
 });
 
 test('opens the instalment of a finalised period read-only', async () => {

@@ -55,7 +55,7 @@ test('shares only the chosen business', async () => {
 test.each([
   ['does not count one of two businesses', [JOINERY, HAULAGE], 'None yet'],
   ['counts the only business', [HAULAGE], '8 Jan 2027'],
-])('%s as the last full backup', async (_, businesses, expectedText) => {
+])('%s as the last full backup', async (_caseName, businesses, expectedText) => {
   await renderBackup(businesses);
 
   await pressButton('Back up one business');
@@ -84,7 +84,7 @@ test('shares nothing when a period cannot be read', async () => {
   expect(services.shareText).not.toHaveBeenCalled();
 });
 
-describe('a backup that leaves out an unreadable period', () => {
+describe('a backup that omits an unreadable period', () => {
   let services;
 
   beforeEach(async () => {
@@ -100,7 +100,7 @@ describe('a backup that leaves out an unreadable period', () => {
     expect(screen.getByText('None yet')).toBeOnTheScreen();
   });
 
-  test('says so in the preview of a restore', async () => {
+  test('is marked incomplete in the preview of a restore', async () => {
     services.setNextPickedFile({ text: services.shareText.mock.lastCall[0] });
 
     await pressButton('Restore a backup');

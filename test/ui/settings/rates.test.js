@@ -45,9 +45,14 @@ test('Settings warns when today is outside the table', async () => {
   expect(screen.getByText(WARNING_PATTERN)).toBeOnTheScreen();
 });
 
-test('Rates warns and marks nothing as current when today is outside the table', async () => {
+test('Rates warns when today is outside the table', async () => {
   await renderSettingsRow('Rates', { services: createServicesAfterTable() });
 
   expect(screen.getByText(WARNING_PATTERN)).toBeOnTheScreen();
+});
+
+test('marks no rate as current when today is outside the table', async () => {
+  await renderSettingsRow('Rates', { services: createServicesAfterTable() });
+
   expect(screen.queryByText('Current')).toBeNull();
 });

@@ -49,7 +49,7 @@ test.each([
   ['a CSV file', 'Date,Amount', /isn’t a Tallyroo backup/],
   ['a truncated backup', BACKUP_TEXT.slice(0, -40), /backup is incomplete/],
   ['a newer format', JSON.stringify({ ...backup, formatVersion: 99 }), /newer version/],
-])('says why it refuses %s', async (_, text, expectedMessage) => {
+])('says why it refuses %s', async (_caseName, text, expectedMessage) => {
   await chooseText(text);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();

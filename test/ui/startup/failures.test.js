@@ -33,10 +33,10 @@ describe.each([
     () => overwriteValues('tallyroo-manifest', '{"formatVersion":99}'),
     /newer version of Tallyroo/,
   ],
-])('%s at start-up', (_, injectFault, expectedMessage) => {
+])('%s at start-up', (_caseName, injectFault, expectedMessage) => {
   beforeEach(injectFault);
 
-  test('is explained in place of Home', async () => {
+  test('is explained instead of Home', async () => {
     await launchApp({ services });
 
     expect(screen.getByText('Couldn’t open your records')).toBeOnTheScreen();
@@ -105,12 +105,12 @@ describe('a read error in a period', () => {
     await pressButton(/^Oct–Dec 2026/);
   });
 
-  test('is shown in place of an empty period', async () => {
+  test('is shown instead of an empty period', async () => {
     expect(await screen.findByText('Couldn’t read this period')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
   });
 
-  test('ends with a successful retry', async () => {
+  test('is cleared by a successful retry', async () => {
     services.keyValueStore.clearFaults();
 
     await pressButton('Try again');
@@ -136,7 +136,7 @@ describe('a render error', () => {
     expect(screen.getByText('Everything you saved is still on your phone.')).toBeOnTheScreen();
   });
 
-  test('ends with a successful retry', async () => {
+  test('is cleared by a successful retry', async () => {
     getNowSpy.mockRestore();
 
     await pressButton('Try again');

@@ -44,7 +44,7 @@ test('stores the tick of a finalised period', async () => {
   await pressButton(/^G1 Total sales/);
 
   expect(screen.getByLabelText('1 of 3 copied')).toBeOnTheScreen();
-  expect((await app.readStoredRecords()).periods[0].copiedLabels).toEqual({ G1: '86240' });
+  expect((await app.readStoredPeriod()).copiedLabels).toEqual({ G1: '86240' });
 });
 
 test('removes the tick of a figure that has changed', async () => {
@@ -72,8 +72,7 @@ test('ticks a monthly statement’s label separately from the BAS’s', async ()
 
   await pressButton('W1 Total wages, $900, not copied');
 
-  const { periods } = await app.readStoredRecords();
-  expect(periods[0].copiedLabels).toEqual({ '2026-10-01/W1': '900' });
+  expect((await app.readStoredPeriod()).copiedLabels).toEqual({ '2026-10-01/W1': '900' });
 });
 
 describe('with the instalment amount method', () => {

@@ -36,18 +36,14 @@ async function deleteFirstEntry() {
   await pressButton('Delete manual entry');
 }
 
-async function readPeriodStatus({ readStoredRecords }) {
-  return (await readStoredRecords()).periods[0].status;
-}
-
 describe('checks', () => {
-  test('shows the all-clear state for a clean period', async () => {
+  test('shows the all-clear state for a period with no findings', async () => {
     await openChecks({ transactions: [buildSale()] });
 
     expect(screen.getByText('All clear')).toBeOnTheScreen();
   });
 
-  test('leaves a dismissed finding out of the summary’s count', async () => {
+  test('omits a dismissed finding from the summary’s count', async () => {
     await openChecks(DUPLICATES_PERIOD);
 
     await pressButton('Dismiss');
@@ -83,13 +79,13 @@ describe('checks', () => {
     expect(screen.getByText('Choose a backup file')).toBeOnTheScreen();
   });
 
-  test('clears the mark of damaged records after a confirmation', async () => {
+  test('clears hasDamagedRecords after a confirmation', async () => {
     const app = await openChecksWithDamagedPage();
 
     await pressButton('Nothing is missing now');
     await pressButton('Yes, they’re complete');
 
-    expect((await app.readStoredRecords()).periods[0].hasDamagedRecords).toBe(false);
+    expect((await app.readStoredPeriod()).hasDamagedRecords).toBe(false);
   });
 
   test('keeps listing a finding’s other lines after one is fixed', async () => {
@@ -101,7 +97,7 @@ describe('checks', () => {
     expect(await screen.findByText('2 manual entries look like duplicates')).toBeOnTheScreen();
   });
 
-  test('says so when the last line of a finding is fixed', async () => {
+  test('shows the resolved state when the last line of a finding is fixed', async () => {
     await openChecks({ manualEntries: [buildManualEntry(), buildManualEntry()] });
     await pressButton('See 2 manual entries');
 
@@ -114,12 +110,12 @@ describe('checks', () => {
 describe('finalising', () => {
   const periodWithFindings = { fuelEntries: [buildFuelEntry({ date: '2019-12-02' })] };
 
-  test('finalises a clean period with one tap', async () => {
+  test('finalises a period with no findings in one tap', async () => {
     const app = await renderSummary();
 
     await pressButton('Mark finalised');
 
-    expect(await readPeriodStatus(app)).toBe('finalised');
+    expect((await app.readStoredPeriod()).status).toBe('finalised');
   });
 
   test('offers a backup', async () => {
@@ -136,7 +132,7 @@ describe('finalising', () => {
     await pressButton('Mark finalised');
 
     expect(screen.getByText('Rate unavailable for 1 fuel entry')).toBeOnTheScreen();
-    expect(await readPeriodStatus(app)).toBe('draft');
+    expect((await app.readStoredPeriod()).status).toBe('draft');
   });
 
   test('finalises despite findings on "Finalise anyway"', async () => {
@@ -145,6 +141,6 @@ describe('finalising', () => {
 
     await pressButton('Finalise anyway');
 
-    expect(await readPeriodStatus(app)).toBe('finalised');
+    expect((await app.readStoredPeriod()).status).toBe('finalised');
   });
 });

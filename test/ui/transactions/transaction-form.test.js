@@ -23,11 +23,6 @@ async function chooseCategory(name) {
   await pressButton(name);
 }
 
-async function readTransactions({ readStoredRecords }) {
-  const { periods } = await readStoredRecords();
-  return periods.at(-1).transactions;
-}
-
 test('stores a taxable sale inside the period from Add, digits and Save', async () => {
   const app = await renderWorkspace();
 
@@ -35,7 +30,7 @@ test('stores a taxable sale inside the period from Add, digits and Save', async 
   await enterText('Amount received', '110');
   await pressButton('Save');
 
-  expect(await readTransactions(app)).toMatchObject([
+  expect(await app.readStoredLines('transactions')).toMatchObject([
     { kind: 'sale', gstCents: 10_00, date: '2026-12-31' },
   ]);
 });
@@ -65,10 +60,10 @@ test('saves nothing until the receipt GST is answered', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Enter the GST on the receipt/);
-  expect(await readTransactions(app)).toEqual([]);
+  expect(await app.readStoredLines('transactions')).toEqual([]);
 });
 
-test('works out the business use from kilometres', async () => {
+test('calculates the business use from kilometres', async () => {
   const app = await openPurchaseForm('1100');
   await chooseCategory('Fuel');
 
@@ -77,7 +72,9 @@ test('works out the business use from kilometres', async () => {
   await enterText('Total driven', '40,000');
   await pressButton('Save');
 
-  expect(await readTransactions(app)).toMatchObject([{ businessUsePercent: 10, gstCents: 10_00 }]);
+  expect(await app.readStoredLines('transactions')).toMatchObject([
+    { businessUsePercent: 10, gstCents: 10_00 },
+  ]);
 });
 
 test('copies the settings of a description from an earlier period', async () => {
@@ -97,7 +94,7 @@ test('copies the settings of a description from an earlier period', async () => 
   await pressButton('Use Mobile plan');
   await pressButton('Save');
 
-  expect(await readTransactions(app)).toMatchObject([
+  expect(await app.readStoredLines('transactions')).toMatchObject([
     { ...settings, kind: 'purchase', gstCents: 4_80 },
   ]);
 });
@@ -122,7 +119,7 @@ test('keeps the category for the next entry', async () => {
   await enterText('Amount paid', '66');
   await pressButton('Save');
 
-  expect(await readTransactions(app)).toMatchObject([
+  expect(await app.readStoredLines('transactions')).toMatchObject([
     { categoryId: 'fuel', gstCents: 5_00 },
     { categoryId: 'fuel', gstCents: 6_00 },
   ]);
@@ -140,7 +137,7 @@ test('claims the GST of an imported payment once it has a category', async () =>
   await chooseCategory('Stock and materials');
   await pressButton('Save');
 
-  expect(await readTransactions(app)).toMatchObject([
+  expect(await app.readStoredLines('transactions')).toMatchObject([
     { gstCents: 10_00, needsReview: false, importKey: 'row-1' },
   ]);
 });

@@ -103,8 +103,7 @@ test('prefills an earlier employee’s pay without its override', async () => {
   await pickDate('Date paid', '2026-10-02');
   await pressButton('Save');
 
-  const { periods } = await app.readStoredRecords();
-  expect(periods[1].payRuns).toMatchObject([
+  expect(await app.readStoredLines('payRuns')).toMatchObject([
     { employeeLabel: 'Cabinetmaker', gross: 1282_00, hasStudyLoan: true, withheldOverride: null },
   ]);
 });

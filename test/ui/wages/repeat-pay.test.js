@@ -12,11 +12,6 @@ async function fillWeeklyPay() {
   return app;
 }
 
-async function readPayRuns({ readStoredRecords }) {
-  const { periods } = await readStoredRecords();
-  return periods[0].payRuns;
-}
-
 test('shows the totals before the pays are saved', async () => {
   await fillWeeklyPay();
 
@@ -37,16 +32,16 @@ test('removes all the pays with one Undo', async () => {
 
   await pressButton('Undo');
 
-  expect(await readPayRuns(app)).toEqual([]);
+  expect(await app.readStoredLines('payRuns')).toEqual([]);
 });
 
-test('leaves out an unticked date', async () => {
+test('omits an unchecked date', async () => {
   const app = await fillWeeklyPay();
 
   await dispatchEvent(screen.getByRole('checkbox', { name: 'Fri 25 Dec' }), 'press');
   await pressButton('Save 12 pays');
 
-  expect((await readPayRuns(app)).at(-1).date).toBe('2026-12-18');
+  expect((await app.readStoredLines('payRuns')).at(-1).date).toBe('2026-12-18');
 });
 
 test('keeps the schedule for the next employee', async () => {
@@ -57,7 +52,7 @@ test('keeps the schedule for the next employee', async () => {
   await enterText('Gross pay', '900');
   await pressButton('Save 13 pays');
 
-  expect(await readPayRuns(app)).toHaveLength(26);
+  expect(await app.readStoredLines('payRuns')).toHaveLength(26);
 });
 
 test('refuses to add the same employee’s pays twice', async () => {
@@ -69,5 +64,5 @@ test('refuses to add the same employee’s pays twice', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('mia already has a pay on each of these dates')).toBeOnTheScreen();
-  expect(await readPayRuns(app)).toHaveLength(13);
+  expect(await app.readStoredLines('payRuns')).toHaveLength(13);
 });

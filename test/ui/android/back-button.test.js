@@ -1,17 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { buildSale } from '../../builders';
 import { renderWorkspace } from '../../support/render-app';
 import { enterText, pressButton } from '../../support/user-actions';
 
 const SEARCH_LABEL = 'Description, category or amount';
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
 
 function pressAndroidBack() {
   return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
-describeOnAndroid('Android’s Back', () => {
+describe('Android’s Back', () => {
   beforeEach(() =>
     renderWorkspace({ period: { transactions: [buildSale({ description: 'Bookshelf' })] } }),
   );
