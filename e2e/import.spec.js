@@ -1,20 +1,21 @@
 import { expect, test } from '@playwright/test';
 import { buildQuarterStatement } from '../test/fixtures/quarter-statement';
-import { clickButton, openBusiness } from './support/navigation';
+import { clickButton, createDraft, openBusiness } from './support/navigation';
 import { openApp } from './support/open-app';
 import { chooseStatement } from './support/statement-import';
 
 test('takes a 200-row statement from the file picker to a complete summary', async ({ page }) => {
   await openApp(page, { demo: 'standard' });
   await openBusiness(page, 'Saltbush Studio');
-  await clickButton(page, 'New period');
-  await page.getByRole('radio', { name: /^Jan–Mar 2027/ }).click();
-  await clickButton(page, 'Create draft');
+  await createDraft(page, 'Jan–Mar 2027');
 
   await chooseStatement(page, buildQuarterStatement({ startDate: '2027-01-01' }));
-  for (const chipName of ['Sales', 'Materials', 'Equipment', 'Private']) {
+  const chipNames = ['Sales', 'Materials', 'Equipment', 'Private'];
+  for (const [index, chipName] of chipNames.entries()) {
+    await page.getByText(new RegExp(`^${chipNames.length - index} payees? left`)).waitFor();
     await clickButton(page, chipName);
   }
+  await page.getByText('Ready to import').waitFor();
   await clickButton(page, 'Import 200 rows');
   await clickButton(page, 'Summary');
 

@@ -28,6 +28,7 @@ test('deletes a line with a swipe', async ({ page }) => {
 test('restores a swiped line on Undo', async ({ page }) => {
   await swipeLeft(locateSale(page));
   await clickButton(page, 'Delete');
+  await page.getByLabel('1A Collected, $5.00').waitFor();
 
   await clickButton(page, 'Undo');
 
@@ -37,6 +38,7 @@ test('restores a swiped line on Undo', async ({ page }) => {
 test('ignores a swipe in a finalised period', async ({ page }) => {
   await clickButton(page, 'Mark finalised');
   await page.getByText('Finalised and read-only').waitFor();
+  await page.getByRole('button', { name: 'Add', exact: true }).waitFor({ state: 'hidden' });
 
   await swipeLeft(locateSale(page));
 

@@ -1,9 +1,9 @@
 // Whole quarters, entered from a fresh install. Each expected figure is derived in a comment.
-import fs from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { addTransaction, addWeeklyPays, startFirstPeriod } from './support/entries';
 import { fillField, pickDate, pickOption } from './support/fields';
-import { clickButton, clickTab } from './support/navigation';
+import { downloadFile } from './support/files';
+import { clickButton, openSection } from './support/navigation';
 import { openApp } from './support/open-app';
 
 async function enterHaulageQuarter(page) {
@@ -11,17 +11,17 @@ async function enterHaulageQuarter(page) {
   await addTransaction(page, { received: '55000' });
   await addTransaction(page, { paid: '11000' });
 
-  await clickTab(page, 'Wages');
+  await openSection(page, 'Wages');
   await addWeeklyPays(page, { employee: 'Driver', gross: '1450' });
 
-  await clickTab(page, 'Instalments');
+  await openSection(page, 'Instalments');
   await clickButton(page, 'Add instalment');
   await page.getByRole('radio', { name: 'Rate method' }).click();
   await fillField(page, 'T1 · Instalment income', '50000');
   await fillField(page, 'T2 · Instalment rate', '5');
   await clickButton(page, 'Save');
 
-  await clickTab(page, 'Fuel');
+  await openSection(page, 'Fuel');
   await clickButton(page, 'Add');
   await fillField(page, 'Litres', '5000');
   await pickOption(page, 'Fuel use', 'heavyOnRoad');
@@ -32,10 +32,8 @@ async function enterHaulageQuarter(page) {
 async function readSharedSummary(page) {
   await clickButton(page, 'Summary');
   await clickButton(page, 'Share');
-  const downloadPromise = page.waitForEvent('download');
-  await clickButton(page, 'Plain text');
-  const download = await downloadPromise;
-  return fs.readFile(await download.path(), 'utf8');
+  const { buffer } = await downloadFile(page, 'Plain text');
+  return buffer.toString();
 }
 
 test.beforeEach(({ page }) => openApp(page));
@@ -94,7 +92,7 @@ test('carries only December’s withholding for a cafe with five employees', asy
     receiptGst: '900',
   });
   await addTransaction(page, { paid: '13200', category: 'Rent for business premises' });
-  await clickTab(page, 'Wages');
+  await openSection(page, 'Wages');
   for (const pay of [
     { employee: 'Chef', gross: '1450' },
     { employee: 'Barista', gross: '1100' },

@@ -1,9 +1,9 @@
 import { fillField } from '../support/fields';
-import { clickButton, clickTab } from '../support/navigation';
+import { clickButton, clickRadio, clickTab } from '../support/navigation';
 
 async function fillCalculator(page, calculatorName, label, text) {
   await clickTab(page, 'Quick calculator');
-  await page.getByRole('radio', { name: calculatorName, exact: true }).click();
+  await clickRadio(page, calculatorName);
   await fillField(page, label, text);
 }
 

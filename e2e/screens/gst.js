@@ -1,18 +1,13 @@
-import { fillField } from '../support/fields';
-import { clickButton, openWorkspace } from '../support/navigation';
+import { fillField, pickCategory } from '../support/fields';
+import { clickButton, clickRadio, openWorkspace } from '../support/navigation';
 
 const openExtremePeriod = page => openWorkspace(page, { businessName: 'Woolloomooloo' });
 
 async function openPurchaseForm(page, amountText) {
   await openWorkspace(page);
   await clickButton(page, 'Add');
-  await page.getByRole('radio', { name: 'Purchase', exact: true }).click();
+  await clickRadio(page, 'Purchase');
   await fillField(page, 'Amount paid', amountText);
-}
-
-async function chooseCategory(page, name) {
-  await clickButton(page, /^Category,/);
-  await page.getByRole('button', { name, exact: true }).first().click();
 }
 
 export const screens = [
@@ -64,7 +59,7 @@ export const screens = [
     demo: 'standard',
     showScreen: async page => {
       await openPurchaseForm(page, '88');
-      await chooseCategory(page, 'Fuel');
+      await pickCategory(page, 'Fuel');
       await clickButton(page, /^Category,/);
     },
   },
@@ -73,7 +68,7 @@ export const screens = [
     demo: 'standard',
     showScreen: async page => {
       await openPurchaseForm(page, '77,000');
-      await chooseCategory(page, 'Car purchase');
+      await pickCategory(page, 'Car purchase');
       await clickButton(page, 'Work it out from kilometres');
       await clickButton(page, 'Save');
     },
@@ -83,7 +78,8 @@ export const screens = [
     demo: 'extreme',
     showScreen: async page => {
       await openExtremePeriod(page);
-      await page.getByRole('radio', { name: 'To review' }).click();
+      await clickRadio(page, 'To review');
+      await page.getByText('To review 3').waitFor();
       await clickButton(page, /^CARD TERMINAL/);
     },
   },

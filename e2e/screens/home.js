@@ -1,4 +1,11 @@
-import { clickButton, clickTab, openBusiness } from '../support/navigation';
+import { fillField } from '../support/fields';
+import {
+  clickButton,
+  clickRadio,
+  clickTab,
+  createDraft,
+  openBusiness,
+} from '../support/navigation';
 
 async function searchBusinesses(page, query) {
   await clickButton(page, 'Search businesses');
@@ -16,10 +23,6 @@ async function openCompare(page, { businessName, tab = 'BAS labels' } = {}) {
   await clickButton(page, 'Compare');
   await clickTab(page, tab);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
-}
-
-function clickRadio(page, name) {
-  return page.getByRole('radio', { name }).click();
 }
 
 function waitForHome(page) {
@@ -42,7 +45,7 @@ export const screens = [
     demo: 'empty',
     showScreen: async page => {
       await clickButton(page, 'Add business');
-      await page.getByRole('textbox', { name: 'Business name' }).fill('Saltbush Studio');
+      await fillField(page, 'Business name', 'Saltbush Studio');
       await clickButton(page, 'Save');
       await clickButton(page, /^Next BAS due/);
       await clickButton(page, 'Mark finalised');
@@ -82,9 +85,7 @@ export const screens = [
     demo: 'standard',
     showScreen: async page => {
       await openBusiness(page, 'Redgum');
-      await clickButton(page, 'New period');
-      await clickRadio(page, /^December 2026/);
-      await clickButton(page, 'Create draft');
+      await createDraft(page, 'December 2026');
     },
   },
   {

@@ -1,5 +1,11 @@
 import { fillField } from '../support/fields';
-import { clickButton, clickTab, openBusiness, openWorkspace } from '../support/navigation';
+import {
+  clickButton,
+  clickTab,
+  createDraft,
+  openBusiness,
+  openWorkspace,
+} from '../support/navigation';
 
 function openInstalments(page, options) {
   return openWorkspace(page, { ...options, tab: 'Instalments' });
@@ -11,9 +17,7 @@ export const screens = [
     demo: 'extreme',
     showScreen: async page => {
       await openBusiness(page, 'Woolloomooloo');
-      await clickButton(page, 'New period');
-      await page.getByRole('radio', { name: /^Jan–Mar 2027/ }).click();
-      await clickButton(page, 'Create draft');
+      await createDraft(page, 'Jan–Mar 2027');
       await clickTab(page, 'Instalments');
     },
   },

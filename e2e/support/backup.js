@@ -1,4 +1,4 @@
-import fs from 'node:fs/promises';
+import { downloadFile, openFileChooser } from './files';
 import { clickButton, clickTab } from './navigation';
 
 export async function openSettingsRow(page, name) {
@@ -9,18 +9,14 @@ export async function openSettingsRow(page, name) {
 /** Goes from a tab to the backup screen, and returns the download as `{ name, mimeType, buffer }`. */
 export async function downloadBackup(page) {
   await openSettingsRow(page, 'Back up and restore');
-  const downloadPromise = page.waitForEvent('download');
-  await clickButton(page, 'Back up everything');
-  const download = await downloadPromise;
-  await page.getByRole('alert').waitFor();
-  const buffer = await fs.readFile(await download.path());
-  return { name: download.suggestedFilename(), mimeType: 'application/json', buffer };
+  const file = await downloadFile(page, 'Back up everything');
+  await page.getByText(/^Tallyroo made the file/).waitFor();
+  return { ...file, mimeType: 'application/json' };
 }
 
 /** Goes from the backup screen to the restore screen, and picks `file`. */
 export async function chooseBackupFile(page, file) {
   await clickButton(page, 'Restore a backup');
-  const chooserPromise = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose file');
-  await (await chooserPromise).setFiles(file);
+  const chooser = await openFileChooser(page, 'Choose file');
+  await chooser.setFiles(file);
 }

@@ -1,5 +1,5 @@
-import { fillField, pickDate } from './fields';
-import { clickButton } from './navigation';
+import { fillField, pickCategory, pickDate } from './fields';
+import { clickButton, clickRadio } from './navigation';
 
 /** Goes from a fresh install to the workspace of October to December 2026. */
 export async function startFirstPeriod(page, { name, withholdsMonthly = false }) {
@@ -18,13 +18,11 @@ export async function startFirstPeriod(page, { name, withholdsMonthly = false })
 export async function addTransaction(page, { received, paid, category, receiptGst, businessUse }) {
   await clickButton(page, 'Add');
   if (paid) {
-    await page.getByRole('radio', { name: 'Purchase', exact: true }).click();
+    await clickRadio(page, 'Purchase');
   }
   await fillField(page, paid ? 'Amount paid' : 'Amount received', paid ?? received);
   if (category) {
-    await clickButton(page, /^Category,/);
-    await page.getByRole('searchbox').fill(category);
-    await clickButton(page, category);
+    await pickCategory(page, category);
   }
   if (receiptGst) {
     if (received) {
@@ -36,6 +34,8 @@ export async function addTransaction(page, { received, paid, category, receiptGs
     await fillField(page, 'Business use', businessUse);
   }
   await clickButton(page, 'Save');
+  // The toolbar appears when the list replaces the empty state and its Add button.
+  await page.getByRole('button', { name: 'Search', exact: true }).waitFor();
 }
 
 /** Adds a pay for each of the 13 Fridays of October to December 2026. */

@@ -1,11 +1,10 @@
+import { openFileChooser } from './files';
 import { clickButton } from './navigation';
 
 /** Goes from a period's workspace to the import screen, and returns its open file chooser. */
 export async function openImport(page) {
   await clickButton(page, 'Period options');
-  const chooserPromise = page.waitForEvent('filechooser');
-  await clickButton(page, 'Import bank statement');
-  return chooserPromise;
+  return openFileChooser(page, 'Import bank statement');
 }
 
 export async function chooseStatement(page, text, name = 'statement.csv') {
