@@ -25,7 +25,6 @@ export function useAnswerActions(selection, group, onAnswer) {
   }
 
   function openCategorySheet() {
-    hideToast();
     setIsSheetOpen(true);
   }
 

@@ -7,14 +7,14 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** `tone` is a key of `TONES`: 'filled' for the main action and 'primary' for a secondary one. */
-export function Button({ label, onPress, tone = 'filled', icon, isBusy, isDisabled, style }) {
+export function Button({ label, onPress, tone = 'filled', icon, isBusy, style }) {
   const colors = useColors();
-  const { foreground, background } = TONES[isDisabled ? 'neutral' : tone];
+  const { foreground, background } = TONES[tone];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled}
+
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >

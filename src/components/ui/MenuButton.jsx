@@ -4,14 +4,14 @@ import { ActionSheet } from './ActionSheet';
 import { IconButton } from './IconButton';
 
 /** A three-dot button that opens an `ActionSheet`. */
-export function MenuButton({ label, title, actions, color }) {
+export function MenuButton({ label, title, actions }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon={EllipsisVertical}
         label={label}
-        color={color}
+
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <ActionSheet title={title} actions={actions} onDismiss={() => setIsOpen(false)} />}

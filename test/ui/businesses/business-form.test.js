@@ -49,7 +49,7 @@ test('saves once on a double tap', async () => {
   expect((await readStoredRecords()).businesses).toHaveLength(1);
 });
 
-test('shows a toast and keeps the values when the write fails', async () => {
+test('shows a toast when the write fails', async () => {
   const { services } = await openNewBusinessForm();
   await enterText('Business name', 'Redgum Haulage');
   services.keyValueStore.failNextWrite();
@@ -57,6 +57,15 @@ test('shows a toast and keeps the values when the write fails', async () => {
   await pressButton('Save');
 
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+});
+
+test('keeps the values when the write fails', async () => {
+  const { services } = await openNewBusinessForm();
+  await enterText('Business name', 'Redgum Haulage');
+  services.keyValueStore.failNextWrite();
+
+  await pressButton('Save');
+
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Redgum Haulage');
 });
 

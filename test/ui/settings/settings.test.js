@@ -62,13 +62,21 @@ describe('Delete all data', () => {
     expect(services.deleteCachedFiles).toHaveBeenCalledTimes(1);
   });
 
-  test('keeps the records and says so when the write fails', async () => {
-    const { services, readStoredRecords } = await openDialog();
+  test('shows an error when the write fails', async () => {
+    const { services } = await openDialog();
     services.keyValueStore.failNextWrite();
 
     await pressButton('Delete everything');
 
     expect(screen.getByText(/Your records are still here/)).toBeOnTheScreen();
+  });
+
+  test('keeps the records when the write fails', async () => {
+    const { services, readStoredRecords } = await openDialog();
+    services.keyValueStore.failNextWrite();
+
+    await pressButton('Delete everything');
+
     expect((await readStoredRecords()).businesses).toHaveLength(2);
   });
 

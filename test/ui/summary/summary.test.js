@@ -23,11 +23,17 @@ describe('summary', () => {
     expect(screen.getByLabelText('$50 payable')).toBeOnTheScreen();
   });
 
-  test('shows cents and the amount to lodge when rounding is off', async () => {
+  test('shows cents when rounding is off', async () => {
     const settings = { disclaimerAccepted: true, roundSummary: false };
     await renderSummary({ period: { transactions }, settings });
 
     expect(screen.getByLabelText('$49.20 payable')).toBeOnTheScreen();
+  });
+
+  test('shows the whole-dollar amount to lodge when rounding is off', async () => {
+    const settings = { disclaimerAccepted: true, roundSummary: false };
+    await renderSummary({ period: { transactions }, settings });
+
     expect(screen.getByText('To lodge, in whole dollars: $50 payable')).toBeOnTheScreen();
   });
 
