@@ -55,7 +55,13 @@ export function SwipeToDelete({ itemId, onDelete, children }) {
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     row: { backgroundColor: colors.surface },
-    action: { backgroundColor: colors.error, width: 84 },
-    button: { alignItems: 'center', flex: 1, gap: 2, justifyContent: 'center' },
+    action: { width: 84 },
+    button: {
+      alignItems: 'center',
+      backgroundColor: colors.error,
+      flex: 1,
+      gap: 2,
+      justifyContent: 'center',
+    },
   }),
 );
