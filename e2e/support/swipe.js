@@ -1,5 +1,6 @@
 const STEP_COUNT = 12;
 const EDGE_INSET = 8;
+const RELEASE_DELAY_MS = 150;
 
 /** Drags one finger `distance` points to the left, from the right edge of `locator`. */
 export async function swipeLeft(locator, distance = 160) {
@@ -18,6 +19,8 @@ export async function swipeLeft(locator, distance = 160) {
   for (let step = 1; step <= STEP_COUNT; step += 1) {
     await dispatchTouch('touchMove', [{ x: startX - (distance * step) / STEP_COUNT, y }]);
   }
+  // Lifting a moving finger starts a fling, and Chromium discards the tap that stops one.
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await dispatchTouch('touchEnd', []);
   await session.detach();
 }
