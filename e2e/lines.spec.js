@@ -37,6 +37,7 @@ test('restores a swiped line on Undo', async ({ page }) => {
 
 test('ignores a swipe in a finalised period', async ({ page }) => {
   await clickButton(page, 'Mark finalised');
+  await clickButton(page, 'Finalise');
   await page.getByText('Finalised and read-only').waitFor();
   await page.getByRole('button', { name: 'Add', exact: true }).waitFor({ state: 'hidden' });
 

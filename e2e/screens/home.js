@@ -49,6 +49,7 @@ export const screens = [
       await clickButton(page, 'Save');
       await clickButton(page, /^Next BAS due/);
       await clickButton(page, 'Mark finalised');
+      await clickButton(page, 'Finalise');
       await page.getByRole('button', { name: 'Reopen' }).waitFor();
       await clickButton(page, 'Back');
     },

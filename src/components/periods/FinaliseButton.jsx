@@ -7,15 +7,17 @@ import { omitDismissedFindings } from '../../lib/tax/checks/list-findings';
 import { findPreviousInstalmentPeriod } from '../../lib/tax/instalments';
 import { FindingsSheet } from '../summary/FindingsSheet';
 import { Button } from '../ui/Button';
+import { useDialogs } from '../ui/DialogProvider';
 import { showToast } from '../ui/toasts';
 import { useAction } from '../ui/use-action';
 import { yieldToRenderer } from '../ui/yield-to-renderer';
 
-/** Finalises a period and offers a backup. A period with findings shows them first. */
+/** Shows a period's findings, or asks for confirmation, then finalises it and offers a backup. */
 export function FinaliseButton({ period, tone }) {
   const navigation = useNavigation();
   const { readLines, finalisePeriod } = useRepositories();
   const businessPeriods = useBusinessPeriods(period.businessId);
+  const { requestConfirmation } = useDialogs();
   const { runAction, isRunning } = useAction();
   const [shownFindings, setShownFindings] = useState(null);
 
@@ -27,6 +29,15 @@ export function FinaliseButton({ period, tone }) {
     });
   }
 
+  function confirmFinalise() {
+    return requestConfirmation({
+      title: `Finalise ${formatPeriodName(period)}?`,
+      message:
+        'This locks its figures until you reopen it. It doesn’t lodge your BAS with the ATO.',
+      confirmLabel: 'Finalise',
+    });
+  }
+
   async function checkAndFinalise() {
     await yieldToRenderer();
     const lines = await readLines(period.id);
@@ -34,7 +45,7 @@ export function FinaliseButton({ period, tone }) {
     const findings = omitDismissedFindings(loadFindings({ period, lines, previousPeriod }), period);
     if (findings.length > 0) {
       setShownFindings(findings);
-    } else {
+    } else if (await confirmFinalise()) {
       await finaliseAndOfferBackup();
     }
   }

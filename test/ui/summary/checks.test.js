@@ -114,14 +114,24 @@ describe('finalising', () => {
     const app = await renderSummary();
 
     await pressButton('Mark finalised');
+    await pressButton('Finalise');
 
     expect((await app.readStoredPeriod()).status).toBe('finalised');
+  });
+
+  test('keeps a clean period in draft until the user confirms', async () => {
+    const app = await renderSummary();
+
+    await pressButton('Mark finalised');
+
+    expect((await app.readStoredPeriod()).status).toBe('draft');
   });
 
   test('offers a backup', async () => {
     await renderSummary();
 
     await pressButton('Mark finalised');
+    await pressButton('Finalise');
 
     expect(screen.getByRole('button', { name: 'Back up' })).toBeOnTheScreen();
   });
