@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 
 function ToastCard({ message, action, isError }) {
   const styles = useStyles();
-  const textColor = isError ? 'onError' : 'onToast';
+  const textColor = isError ? 'error' : 'onToast';
 
   function runAction() {
     hideToast();
@@ -90,7 +90,11 @@ const useStyles = createStylesHook(colors =>
       marginHorizontal: spacing.lg,
       paddingHorizontal: spacing.lg,
     },
-    errorCard: { backgroundColor: colors.error },
+    errorCard: {
+      backgroundColor: colors.errorContainer,
+      borderColor: colors.error,
+      borderWidth: 1,
+    },
     message: { flex: 1, paddingVertical: 14 },
     action: {
       alignItems: 'center',
