@@ -66,10 +66,15 @@ export function compareDates(firstDate, secondDate) {
   return Number(firstDate > secondDate) - Number(firstDate < secondDate);
 }
 
-/** Returns a new array, earliest first. It is stable, and compares only the distinct dates. */
-export function sortByDate(items, getDate = item => item.date) {
+/** Returns `[{ date, items }]`, earliest first. Items of one date keep their order. */
+export function groupByDate(items, getDate = item => item.date) {
   const itemsByDate = groupBy(items, getDate);
-  return [].concat(...[...itemsByDate.keys()].sort().map(date => itemsByDate.get(date)));
+  return [...itemsByDate.keys()].sort().map(date => ({ date, items: itemsByDate.get(date) }));
+}
+
+/** Returns a new array, earliest first. It is stable, and compares only the distinct dates. */
+export function sortByDate(items, getDate) {
+  return [].concat(...groupByDate(items, getDate).map(group => group.items));
 }
 
 /** Formats an ISO date in one of `DATE_STYLES`. The default gives `18 Dec 2026`. */

@@ -1,6 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { groupBy } from '../../lib/arrays';
-import { formatDate } from '../../lib/dates';
+import { formatDate, groupByDate } from '../../lib/dates';
 import { isDateInRange } from '../../lib/period-dates';
 import { ManualEntryRow } from '../manual-entries/ManualEntryRow';
 import { CardList } from '../ui/CardList';
@@ -30,14 +29,13 @@ function LineItem({ RowComponent, lineType, line, isReadOnly, actions }) {
 }
 
 function buildDateSections(lines, rowType, range) {
-  const linesByDate = groupBy(lines, line => line.date);
-  const dates = [...linesByDate.keys()].sort().reverse();
-  return dates.map(date => ({
+  const dateGroups = groupByDate(lines).reverse();
+  return dateGroups.map(({ date, items }) => ({
     key: date,
     title: isDateInRange(date, range)
       ? formatDate(date, 'weekday')
       : `${formatDate(date, 'weekdayFull')} · Outside this period`,
-    items: linesByDate.get(date).reverse(),
+    items: items.reverse(),
     rowType,
   }));
 }
