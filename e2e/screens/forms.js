@@ -37,6 +37,15 @@ export const screens = [
       await clickButton(page, 'Delete business');
     },
   },
+  {
+    name: 'workspace-finalise-dialog',
+    demo: 'standard',
+    showScreen: async page => {
+      await openWorkspace(page);
+      await clickButton(page, 'Mark finalised');
+      await page.getByRole('dialog').waitFor();
+    },
+  },
   { name: 'workspace-menu', demo: 'standard', showScreen: openWorkspaceMenu },
   { name: 'manual-entry-form', demo: 'standard', showScreen: fillManualEntry },
   {
